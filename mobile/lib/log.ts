@@ -1,0 +1,3 @@
+import type { Log } from '@hitherly/core';
+
+export const log: Log = (phrase) => console.info(`Hitherly: ${phrase}`);
