@@ -1,0 +1,28 @@
+import type { Shade } from '@hitherly/core';
+import { createStore } from 'zustand/vanilla';
+import native from '@/modules/notification-listener';
+import { inFront } from './inFront';
+
+const access = createStore<boolean>(() => native.hasAccess());
+const checkAccess = (): void => access.setState(native.hasAccess());
+
+native.addListener('onBinding', checkAccess);
+// A listener that is not bound hears nothing, not even that its access is gone.
+inFront.subscribe((isInFront) => {
+  if (!isInFront) return;
+  checkAccess();
+  native.rebind();
+});
+
+export const shade: Shade = {
+  access,
+  active: () => native.active(),
+  onEvent(listener) {
+    const subscription = native.addListener('onShade', listener);
+    native.rebind();
+    return () => subscription.remove();
+  },
+  reply: (key, text) => native.reply(key, text),
+  installedApps: () => native.installedApps(),
+  appIcon: (packageName) => native.appIcon(packageName),
+};
