@@ -30,3 +30,16 @@ describe('the traces that the detector was built on', () => {
     expect(await misjudged(others)).toEqual([]);
   });
 });
+
+describe('the traces that were written afterwards', () => {
+  it('are misjudged only where the docs say so', async () => {
+    expect(await misjudged(readTraces('later.trace'))).toEqual([
+      'copy, en: A link that is fetched first',
+      'copy, en: Compose icon with a snackbar',
+      'scrolling, en: A long scroll with a selection, before any toolbar tap',
+      'other, en: Opens a status bar chip',
+      'other, en: Copies a file to a folder',
+      'copy, ta: Link menu',
+    ]);
+  });
+});

@@ -7,9 +7,17 @@ const OPTIONAL_MARKS = /[\u064b-\u0652]|[\u200b\u200e\u200f\u202a-\u202e\u2066-\
 /** Sentences end in these, and so do commands that open a dialog. File names have a dot inside. */
 const NOT_IN_LABELS = /[.,!?…。，！？؟]/;
 
-/** Turkish has a dotless i, whose capital is the usual I. */
+/** Capitals lose the accent in Greek, and in Turkish the difference between the two i's. */
 const fold = (text: string): string =>
-  text.normalize('NFC').replace(OPTIONAL_MARKS, '').replace(/\s+/g, ' ').trim().toLowerCase().replaceAll('ı', 'i');
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/([α-ω])\u0301/g, '$1')
+    .replaceAll('ı', 'i')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
 
 const toPattern = (phrases: string): string =>
   fold(phrases).replaceAll(' …', '( .+)?').replaceAll('… ', '(.+ )?').replaceAll('…', '.*');
