@@ -1,0 +1,14 @@
+import { type Context, createContext, useContext } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useValue(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`${name} is used outside its provider`);
+    return value;
+  }
+
+  return [context, useValue];
+}

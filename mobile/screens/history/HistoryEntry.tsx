@@ -1,0 +1,48 @@
+import { isUnfinished, type Transfer } from '@hitherly/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { TransferRow } from '@/components/transfer/TransferRow';
+import { Icon } from '@/components/ui';
+import { clockTime } from '@/components/words';
+import { SPACE } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+
+const DELETING_DRAG = 110;
+
+interface Props {
+  transfer: Transfer;
+  onDelete(transfer: Transfer): void;
+}
+
+/** An unfinished item cannot be swiped away: that would look like a deletion while it is still going to be sent. */
+export const HistoryEntry = memo(function HistoryEntry({ transfer, onDelete }: Props): ReactElement {
+  const when = clockTime(transfer.createdAt);
+  if (isUnfinished(transfer)) return <TransferRow transfer={transfer} when={when} />;
+  const remove = (): void => onDelete(transfer);
+
+  return (
+    // The key stops the list from recycling a swiped row onto another entry.
+    <Swipeable
+      key={transfer.id}
+      rightThreshold={DELETING_DRAG}
+      overshootRight={false}
+      renderRightActions={() => <Bin />}
+      onSwipeableOpen={remove}
+    >
+      <TransferRow transfer={transfer} when={when} onDelete={remove} />
+    </Swipeable>
+  );
+});
+
+function Bin(): ReactElement {
+  return (
+    <View style={[styles.bin, { backgroundColor: usePalette().errorContainer }]}>
+      <Icon name="delete-outline" color="onErrorContainer" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bin: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: SPACE.groups },
+});

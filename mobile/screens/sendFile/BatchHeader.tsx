@@ -1,0 +1,46 @@
+import { isUnfinished, type Transfer } from '@hitherly/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, Text } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { useCurrentLink } from '@/hooks/useCurrentLink';
+import { useHitherly, useMacName } from '@/hooks/useHitherly';
+import { useShell } from '@/hooks/useShell';
+import { batchInWords, isSlowOverBluetooth } from './batch';
+
+export function BatchHeader({ transfers }: { transfers: readonly Transfer[] }): ReactElement {
+  const shell = useShell();
+  const macName = useMacName();
+  const { online } = useCurrentLink();
+  const slow = useStore(useHitherly().history.progress, (progress) => isSlowOverBluetooth(transfers, progress));
+  const meanwhile = online
+    ? 'Sending goes on if you leave this screen.'
+    : `Waiting for ${macName}. Files leave as soon as it is back.`;
+
+  return (
+    <View style={styles.header}>
+      <View accessible>
+        <Text size="lead" medium>
+          {batchInWords(transfers)}
+        </Text>
+        <Text size="small" color="onSurfaceVariant">
+          {transfers.some(isUnfinished) ? meanwhile : `Sent files are in Downloads on ${macName}.`}
+        </Text>
+      </View>
+      {slow && (
+        <Banner
+          tone="accent"
+          icon="speed"
+          title="Wi-Fi would be much faster"
+          body="Join the Mac’s Wi-Fi, or connect the Mac to this phone’s hotspot. Sending moves over by itself."
+          actions={{ 'Open Wi-Fi settings': () => shell.openSystemScreen('wifi') }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.gutter, paddingHorizontal: SPACE.gutter, paddingTop: 4, paddingBottom: 12 },
+});
