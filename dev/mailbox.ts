@@ -18,6 +18,7 @@ export interface Mailbox {
   mails: Mail[];
   /** The code in the newest mail to that address. */
   codeFor(email: string): string | undefined;
+  /** A listener that throws makes the server refuse the mail. */
   onMail(listener: (mail: Mail) => void): () => void;
   close(): Promise<void>;
 }
@@ -33,12 +34,13 @@ export async function startMailbox(): Promise<Mailbox> {
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        const mail = { to, subject, text, code: text.match(/\b\d{6}\b/)?.[0] ?? null, receivedAt: Date.now() };
-        mails.push(mail);
-        for (const listener of listeners) listener(mail);
-        done();
-      }, done);
+      simpleParser(stream)
+        .then(({ subject = '', text = '' }) => {
+          const mail = { to, subject, text, code: text.match(/\b\d{6}\b/)?.[0] ?? null, receivedAt: Date.now() };
+          mails.push(mail);
+          for (const listener of listeners) listener(mail);
+        })
+        .then(() => done(), done);
     },
   });
   // A sender that is killed in the middle of a mail resets its connection, which harms nothing here.

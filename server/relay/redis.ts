@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { Redis, type RedisOptions } from 'ioredis';
+import { Redis, ReplyError, type RedisOptions } from 'ioredis';
 import type { Logger } from 'pino';
+import { SettingsError } from '../settings';
 
 export const RETRY_MS = 500;
 const SILENCE_MS = 5000;
@@ -21,7 +22,7 @@ export interface RedisPair {
   close(): void;
 }
 
-/** Resolves after the first attempt, whatever its outcome: both connections keep trying for as long as it takes. */
+/** A Redis that refuses is a wrong setting. One that cannot be reached is an outage, and is dialled until it is back. */
 export async function connectRedis(url: string, log: Logger): Promise<RedisPair> {
   function connect(options: Pick<RedisOptions, 'enableOfflineQueue' | 'maxRetriesPerRequest'>): Redis {
     const client = new ForgivingRedis(url, { ...options, retryStrategy: () => RETRY_MS, socketTimeout: SILENCE_MS });
@@ -41,7 +42,16 @@ export async function connectRedis(url: string, log: Logger): Promise<RedisPair>
   const publisher = connect({ enableOfflineQueue: false, maxRetriesPerRequest: 0 });
   const subscriber = connect({ maxRetriesPerRequest: null });
   const clients = [publisher, subscriber];
-  await Promise.allSettled(clients.map((client) => once(client, 'ready')));
+  const disconnect = (): void => clients.forEach((client) => client.disconnect());
+  try {
+    await Promise.all(clients.map((client) => once(client, 'ready')));
+    await publisher.spublish('hitherly-probe', '');
+  } catch (error) {
+    if (error instanceof ReplyError) {
+      disconnect();
+      throw new SettingsError(`Redis at REDIS_URL, which must be 7.0 or newer, refused: ${(error as Error).message}`);
+    }
+  }
 
   // A connection that only listens would never notice that it has gone dead.
   const heartbeat = setInterval(() => subscriber.status === 'ready' && subscriber.ping(), SILENCE_MS);
@@ -63,7 +73,7 @@ export async function connectRedis(url: string, log: Logger): Promise<RedisPair>
       }),
     close() {
       clearInterval(heartbeat);
-      for (const client of clients) client.disconnect();
+      disconnect();
     },
   };
 }
