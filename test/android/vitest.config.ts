@@ -1,0 +1,9 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/android/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 900_000,
+  },
+});
