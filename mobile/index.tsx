@@ -5,7 +5,6 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
-import { log } from './lib/log';
 import { platform } from './lib/platform';
 import { shell } from './lib/shell';
 import { untilItWorks } from './lib/untilItWorks';
@@ -13,8 +12,16 @@ import { SERVICE_TASK } from './modules/presence';
 
 const start: () => Promise<Hitherly> = untilItWorks(() => startHitherly(platform));
 
+function startWithoutScreen(): void {
+  start().catch(() => {
+    platform.log('start failed');
+    if (!platform.inFront.getState()) platform.presence.toast('Hitherly could not start. Open it to try again.');
+  });
+}
+
 // A boot, the tile, a share and Auto-copy all need the core while no screen exists.
-start().catch(() => log('start failed'));
+startWithoutScreen();
+platform.inbox.onItem(startWithoutScreen);
 AppRegistry.registerHeadlessTask(SERVICE_TASK, () => () => new Promise<void>(() => {}));
 
 void preventAutoHideAsync();

@@ -1,9 +1,9 @@
-import type { Clipboard } from '@hitherly/core';
+import type { Clipboard, ClipContent } from '@hitherly/core';
 import native from '../modules/clipboard';
 import { crypto } from './crypto';
 
 export const clipboard: Clipboard = {
-  read: () => native.read(),
-  readFresh: (notBefore) => native.readFresh(notBefore),
+  read: async () => JSON.parse(await native.read()) as ClipContent,
+  readFresh: async (notBefore) => JSON.parse(await native.readFresh(notBefore)) as ClipContent,
   write: (text, sensitive) => native.write(crypto.toBytes(text, 'utf8'), sensitive),
 };
