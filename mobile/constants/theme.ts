@@ -17,7 +17,7 @@ export const TYPE = {
 export const TONES = {
   strong: { fill: 'primary', ink: 'onPrimary' },
   soft: { fill: 'secondaryContainer', ink: 'onSecondaryContainer' },
-  plain: { fill: 'surfaceContainerHigh', ink: 'onSurfaceVariant' },
+  plain: { fill: 'surfaceContainerHighest', ink: 'onSurfaceVariant' },
   accent: { fill: 'tertiaryContainer', ink: 'onTertiaryContainer' },
   warning: { fill: 'warningContainer', ink: 'onWarningContainer' },
   error: { fill: 'errorContainer', ink: 'onErrorContainer' },

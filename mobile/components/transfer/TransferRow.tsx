@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.gutter,
     paddingLeft: SPACE.gutter,
-    paddingRight: 8,
+    paddingRight: 12,
     paddingVertical: 10,
   },
   words: { flex: 1 },

@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.groups,
   },
   words: { width: '100%', maxWidth: 340, gap: 8 },

@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
+/** Below this width, counted in dp of ordinary text, a symbol would squeeze words until they break. */
+const CRAMPED_WIDTH = 240;
+
 interface ContentProps {
   title: string;
   detail?: string;
-  icon: IconName | ReactElement;
+  icon?: IconName | ReactElement;
   destructive?: boolean;
 }
 
 function Content({ title, detail, icon, destructive }: ContentProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= CRAMPED_WIDTH;
   const color = destructive ? 'error' : undefined;
   return (
     <>
-      {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
+      {typeof icon === 'string' ? roomy && <Icon name={icon} color={color} /> : icon}
       <View style={styles.words}>
         <Text color={color}>{title}</Text>
         {detail !== undefined && (

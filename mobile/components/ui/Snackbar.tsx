@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTH } from '@/constants/theme';
 import { requiredContext } from '@/hooks/requiredContext';
@@ -57,13 +58,13 @@ export function SnackbarHost({ children }: PropsWithChildren): ReactElement {
 
 function Snackbar({ text, onUndo }: { text: string; onUndo?(): void }): ReactElement {
   const palette = usePalette();
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+
   return (
-    <View
-      style={[
-        styles.stage,
-        onUndo ? styles.pressable : styles.passive,
-        { bottom: useSafeAreaInsets().bottom + ABOVE_TAB_BAR },
-      ]}
+    <KeyboardStickyView
+      offset={{ opened: bottom - SPACE.gutter }}
+      pointerEvents={onUndo ? 'box-none' : 'none'}
+      style={[styles.stage, { bottom }]}
     >
       <View style={[styles.snackbar, { backgroundColor: palette.inverseSurface }]}>
         <Text role="alert" size="small" color="inverseOnSurface" style={styles.text}>
@@ -71,14 +72,12 @@ function Snackbar({ text, onUndo }: { text: string; onUndo?(): void }): ReactEle
         </Text>
         {onUndo && <Button kind="text" color="inversePrimary" label="Undo" onPress={onUndo} />}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { position: 'absolute', left: SPACE.gutter, right: SPACE.gutter, alignItems: 'center' },
-  pressable: { pointerEvents: 'box-none' },
-  passive: { pointerEvents: 'none' },
   snackbar: {
     width: '100%',
     maxWidth: WIDTH.task,

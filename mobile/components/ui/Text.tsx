@@ -16,7 +16,7 @@ export function Text({ size = 'body', color = 'onSurface', medium, centered, sty
     <NativeText
       style={[
         styles.base,
-        TYPE[size],
+        styles[size],
         { color: palette[color] },
         medium && styles.medium,
         centered && styles.centered,
@@ -28,6 +28,7 @@ export function Text({ size = 'body', color = 'onSurface', medium, centered, sty
 }
 
 const styles = StyleSheet.create({
+  ...TYPE,
   base: { maxWidth: '100%', textAlign: 'left' },
   medium: { fontWeight: '500' },
   centered: { textAlign: 'center' },

@@ -12,7 +12,7 @@ export interface Filter {
 export const FILTERS: Record<FilterName, Filter> = {
   All: {
     kinds: null,
-    empty: { picture: 'history', title: 'No history', body: 'Everything that you send or receive is listed here.' },
+    empty: { picture: 'history', title: 'No history', body: 'What you send or receive is listed here.' },
   },
   Clipboard: {
     kinds: ['clipboard'],

@@ -21,7 +21,6 @@ export function MirroringControls(): ReactElement {
     <>
       <Group>
         <SwitchRow
-          icon="mark-chat-unread"
           title="Notification mirroring"
           detail={summary}
           on={on}

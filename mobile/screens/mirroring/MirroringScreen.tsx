@@ -41,7 +41,11 @@ export function MirroringScreen({ navigation }: ScreenProps): ReactElement {
               <SearchField label="Search apps" value={query} onChangeText={setQuery} />
             </View>
           }
-          ListEmptyComponent={<NoApps apps={apps} query={query.trim()} />}
+          ListEmptyComponent={
+            <View style={styles.empty}>
+              <NoApps apps={apps} query={query.trim()} />
+            </View>
+          }
         />
       </Screen>
     </KeyboardAvoidingView>
@@ -62,5 +66,6 @@ function NoApps({ apps, query }: { apps: Loaded<unknown>; query: string }): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  empty: { paddingHorizontal: SPACE.gutter },
   header: { gap: SPACE.gutter, paddingHorizontal: SPACE.gutter, paddingTop: 4, paddingBottom: 8 },
 });

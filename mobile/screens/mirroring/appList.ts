@@ -18,7 +18,7 @@ const searchKey = (text: string): string =>
 
 /** Enabled apps first, and each part in alphabetical order. */
 export function arrangeApps(apps: readonly InstalledApp[], enabled: Readonly<Record<string, string>>): ListedApp[] {
-  const collator = new Intl.Collator();
+  const collator = new Intl.Collator(undefined, { numeric: true });
   const rank = ({ packageName }: InstalledApp): number => (packageName in enabled ? 0 : 1);
   return apps
     .map((app) => ({ ...app, searchKey: searchKey(app.label) }))

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { Banner, Button, Message, TaskPage, Text } from '@/components/ui';
 import palette from '@/constants/palette.json';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useShell } from '@/hooks/useShell';
 
@@ -99,11 +99,12 @@ function AskCamera(): ReactElement {
 
 const styles = StyleSheet.create({
   viewfinder: {
-    aspectRatio: 1,
+    flexGrow: 1,
+    minHeight: 240,
     borderRadius: RADIUS.dialog,
     overflow: 'hidden',
     backgroundColor: palette.dark.surfaceContainerHigh,
   },
   overlay: { pointerEvents: 'none' },
-  guidance: { gap: 4 },
+  guidance: { gap: 4, paddingBottom: SPACE.groups },
 });

@@ -15,7 +15,7 @@ const AUTO_COPY_DETAILS: Record<AutoCopyState, string> = {
   off: 'Send what you copy without a tap',
   awaitingService: 'Not yet on in Accessibility settings',
   on: 'What you copy goes to your Mac',
-  stopped: 'Its accessibility service has stopped',
+  stopped: 'Its service has stopped',
 };
 
 export function ClipboardGroup(): ReactElement {

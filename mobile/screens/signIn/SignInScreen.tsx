@@ -31,7 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps): ReactElement {
           </Text>
           <Text color="onSurfaceVariant">
             {sentTo
-              ? `Enter the 6-digit code sent to ${sentTo}. It lasts 10 minutes.`
+              ? `Within 10 minutes, enter the 6-digit code sent to ${sentTo}.`
               : 'Cloud sync needs only an email, with no password. Use the same one on your Mac.'}
           </Text>
         </View>
