@@ -1,3 +1,5 @@
+import { numberedName } from '@hitherly/core/delivery/files/fileName';
+
 /** MediaStore tries a name and then 32 numbered forms of it. */
 const FIRST_UNTRIED = 33;
 const MOST_REFUSALS = 3;
@@ -8,8 +10,6 @@ export interface Publisher {
   publishAs(name: string): Promise<string | null>;
 }
 
-const numbered = (name: string, number: number): string => name.replace(/(\.[^.]*)?$/, ` (${number})$1`);
-
 /** The core numbers a name past the app's own files, but cannot see those of other apps, which only MediaStore meets. */
 export async function publishUnderFreeName(publisher: Publisher, name: string): Promise<string> {
   let candidate = name;
@@ -17,7 +17,7 @@ export async function publishUnderFreeName(publisher: Publisher, name: string): 
   for (let refusals = 0; refusals < MOST_REFUSALS; refusals++) {
     const given = await publisher.publishAs(candidate);
     if (given !== null) return given;
-    do candidate = numbered(name, number++);
+    do candidate = numberedName(name, number++);
     while (await publisher.isTaken(candidate));
   }
   throw new Error('MediaStore took none of the names');
