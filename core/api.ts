@@ -69,6 +69,8 @@ export interface Settings {
   preferWifi: boolean;
   autoCopy: boolean;
   autoCopyConsentAt: number | null;
+  /** The system turned Auto-copy off, and the user has not yet answered the banner. */
+  autoCopyStopped: boolean;
   cloudEnabled: boolean;
   mirroringEnabled: boolean;
   setupDismissed: boolean;
