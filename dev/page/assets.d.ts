@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '@hitherly/mobile/assets/icon.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}
