@@ -1,21 +1,25 @@
+import { messageOf } from '@hitherly/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useTransition } from 'react';
 import { useStore } from 'zustand';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useHitherly } from '@/hooks/useHitherly';
-import { Row, Spinner, useDialog } from './ui';
+import { Row, Spinner, useDialog, useSnackbar } from './ui';
 
 export function DeleteAccountRow(): ReactElement {
   const { account } = useHitherly();
   const session = useStore(account.state);
   const navigation = useNavigation();
   const showDialog = useDialog();
-  const attempt = useAttempt();
+  const say = useSnackbar();
   const [deleting, whileDeleting] = useTransition();
 
   const remove = (): void =>
     whileDeleting(async () => {
-      await attempt(account.deleteAccount(), 'Your account is deleted');
+      const text = await account.deleteAccount().then(
+        () => 'Your account is deleted',
+        (error: unknown) => `The server did not confirm the deletion. ${messageOf(error)}`,
+      );
+      say({ text });
     });
 
   function ask(): void {

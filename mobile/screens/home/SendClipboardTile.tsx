@@ -26,9 +26,11 @@ export function SendClipboardTile(): ReactElement {
       <Text size="title" color="onPrimary" medium centered>
         Send clipboard
       </Text>
-      <Text aria-live="polite" size="small" color="onPrimary" centered numberOfLines={2}>
-        {status}
-      </Text>
+      <View aria-live="polite">
+        <Text size="small" color="onPrimary" centered numberOfLines={2}>
+          {status}
+        </Text>
+      </View>
     </Tile>
   );
 }
