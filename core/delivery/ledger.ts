@@ -11,7 +11,7 @@ export class Ledger {
   private readonly turns = new Turns();
   private readonly unsaved = new Map<string, Ack>();
   private readonly keys: Set<string>;
-  private prefix = PREFIX;
+  private pairingId: string | null = null;
 
   constructor(
     private readonly records: Records,
@@ -22,21 +22,21 @@ export class Ledger {
 
   /** Forgets the ids of any other pairing. */
   belongTo(pairingId: string | null): void {
-    this.prefix = `${PREFIX}${pairingId}.`;
-    const stale = [...this.keys].filter((key) => !key.startsWith(this.prefix));
+    this.pairingId = pairingId;
+    const stale = [...this.keys].filter((key) => !key.startsWith(`${PREFIX}${pairingId}.`));
     for (const key of stale) this.keys.delete(key);
     this.records.sweep(stale);
   }
 
-  async answerTo(id: string): Promise<Ack | null> {
-    const key = this.keyOf(id);
+  async answerTo(id: string, pairingId = this.pairingId): Promise<Ack | null> {
+    const key = this.keyOf(id, pairingId);
     if (!this.keys.has(key)) return null;
     return this.unsaved.get(key) ?? (await this.records.read<Ack>(key)) ?? OK;
   }
 
   /** Holds at once, and resolves when it is stored. */
-  async remember(id: string, ack: Ack): Promise<void> {
-    const key = this.keyOf(id);
+  async remember(id: string, ack: Ack, pairingId = this.pairingId): Promise<void> {
+    const key = this.keyOf(id, pairingId);
     this.keys.add(key);
     this.unsaved.set(key, ack);
     await this.records.keep(key, ack);
@@ -71,7 +71,7 @@ export class Ledger {
     });
   }
 
-  private keyOf(id: string): string {
-    return this.prefix + fingerprint(this.crypto, id);
+  private keyOf(id: string, pairingId = this.pairingId): string {
+    return `${PREFIX}${pairingId}.${fingerprint(this.crypto, id)}`;
   }
 }

@@ -32,7 +32,7 @@ export class Drafts {
           fileName,
           localUri: (await platform.downloads.find(fileName))?.uri,
         });
-      } else if (await ledger.answerTo(arrival.transfer.id)) {
+      } else if (await ledger.answerTo(arrival.transfer.id, arrival.pairingId)) {
         queue.finish(arrival, { state: 'cancelled' });
       } else {
         unclaimed.delete(draftIdOf(arrival));
@@ -73,7 +73,7 @@ export class Drafts {
 
   /** Ends it for good: every later message about it gets `ack`. */
   conclude(arrival: Arrival, ack: Ack, ending: Ending): void {
-    this.parts.queue.finish(arrival, ending, this.parts.ledger.remember(arrival.transfer.id, ack));
+    this.parts.queue.finish(arrival, ending, this.parts.ledger.remember(arrival.transfer.id, ack, arrival.pairingId));
   }
 
   async discard(arrival: Arrival, endStored: Promise<void>): Promise<void> {
