@@ -1,4 +1,4 @@
-import type { Shade } from '@hitherly/core';
+import type { InstalledApp, PostedNotification, Shade, ShadeEvent } from '@hitherly/core';
 import { createStore } from 'zustand/vanilla';
 import native from '@/modules/notification-listener';
 import { inFront } from './inFront';
@@ -16,13 +16,13 @@ inFront.subscribe((isInFront) => {
 
 export const shade: Shade = {
   access,
-  active: () => native.active(),
+  active: async () => JSON.parse((await native.active()) ?? 'null') as PostedNotification[] | null,
   onEvent(listener) {
-    const subscription = native.addListener('onShade', listener);
+    const subscription = native.addListener('onShade', ({ json }) => listener(JSON.parse(json) as ShadeEvent));
     native.rebind();
     return () => subscription.remove();
   },
   reply: (key, text) => native.reply(key, text),
-  installedApps: () => native.installedApps(),
+  installedApps: async () => JSON.parse(await native.installedApps()) as InstalledApp[],
   appIcon: (packageName) => native.appIcon(packageName),
 };
