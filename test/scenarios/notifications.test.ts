@@ -168,6 +168,32 @@ describe('mirroring', () => {
     expect(banners()).toEqual([CHAT]);
   });
 
+  it('sends none of 500 that wait when their app is switched off just as a link appears', async () => {
+    const { phone, shade, settle, wifi, wire } = await withMirroring();
+    wifi.refuse();
+    for (let count = 0; count < 500; count++) shade.post({ ...CHAT, key: `k${count}` });
+    await settle();
+    wifi.work();
+    const stored = phone.app.mirroring.setAppEnabled(CHAT_APP, false);
+    expect(await phone.transfers()).toEqual([]);
+    await stored.then(settle);
+    expect(wire.of('notif')).toEqual([]);
+  });
+
+  it('still removes one whose arrival could not be stored before a crash', async () => {
+    const { phone, shade, post, settle, banners } = await withMirroring();
+    const { storage } = phone.disk;
+    const { set } = storage;
+    storage.set = (key, value) =>
+      key.startsWith('mirrored.') && banners().length > 0 ? Promise.reject(new Error('I/O error')) : set(key, value);
+    await post();
+    phone.crash();
+    storage.set = set;
+    shade.dismiss('k1');
+    await phone.start().then(settle);
+    expect(banners()).toEqual([]);
+  });
+
   it('leaves the Mac showing just what the shade does, wherever the phone crashes', async () => {
     for (let crashAt = 1, crashed = true; crashed; crashAt++) {
       const { phone, shade, post, settle, wifi, banners, leftovers } = await withMirroring();
