@@ -72,7 +72,8 @@ export class Cluster {
     const record = this.#rooms.get(room);
     const [, instances] = (await this.redis.publisher.pubsub('NUMSUB', PRESENCE + room)) as [string, number];
     if (record) record.mayBeShared = instances > 1;
-    return instances > 1;
+    // A device that arrived meanwhile may already have said hello, and must not then be called absent.
+    return instances > 1 || this.#rooms.get(room) !== record;
   }
 
   /** Resolves to whether another instance is known to have heard. */

@@ -53,14 +53,11 @@ export function limitStranger(connection: Connection): () => void {
 export function limitBacklog(connection: Connection): void {
   const webSocket = webSocketOf(connection);
   let queued = 0;
-  const count = (bytes: number): void => {
-    queued += bytes + QUEUED_PACKET_BYTES;
+  connection.on('packetCreate', ({ data }: { data?: string | Buffer }) => {
+    queued += (data?.length ?? 0) + QUEUED_PACKET_BYTES;
     if (queued + webSocket.bufferedAmount > MAX_BACKLOG_BYTES) hangUp(connection);
-  };
-  connection.on('packetCreate', ({ data }: { data?: string | Buffer }) => count(data?.length ?? 0));
+  });
   connection.on('drain', () => (queued = 0));
-  // Each WebSocket ping queues a pong that Socket.IO never sees.
-  webSocket.on('ping', () => count(0));
 }
 
 /**
