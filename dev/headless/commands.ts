@@ -7,7 +7,7 @@ const text = z.string();
 const flag = z.boolean().optional();
 
 export const command = z.discriminatedUnion('do', [
-  z.object({ do: z.enum(['confirm', 'sendClipboard', 'deleteAccount', 'signOut', 'unpair', 'state']) }),
+  z.object({ do: z.enum(['confirm', 'sendClipboard', 'deleteAccount', 'signOut', 'unpair', 'state', 'memory']) }),
   z.object({ do: z.literal('scan'), code: text }),
   z.object({ do: z.literal('copy'), text, sensitive: z.boolean().default(false) }),
   z.object({ do: z.literal('sendFiles'), paths: z.array(text) }),
@@ -112,5 +112,7 @@ export async function perform(app: Hitherly, device: HeadlessDevice, order: Comm
       return app.account[order.do]();
     case 'state':
       return look(app, device);
+    case 'memory':
+      return { residentBytes: process.memoryUsage.rss() };
   }
 }

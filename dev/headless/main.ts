@@ -10,16 +10,23 @@ import { createHeadlessDevice } from './device';
 const CONFIRM_TURN_MS = 1000;
 
 const option = { type: 'string' } as const;
-const options = { home: option, server: option, bluetooth: option, mdns: { type: 'boolean' } } as const;
-const { home, server, bluetooth, mdns } = parseArgs({ options }).values;
-if (!home) {
-  console.error('Usage: npm run -s phone -- --home DIR [--server URL] [--bluetooth URL] [--mdns]');
+const options = {
+  home: option,
+  server: option,
+  bluetooth: option,
+  'write-delay': option,
+  mdns: { type: 'boolean' },
+} as const;
+const { home, server, bluetooth, mdns, 'write-delay': writeDelay = '0' } = parseArgs({ options }).values;
+const writeDelayMs = Number(writeDelay);
+if (!home || !(writeDelayMs >= 0)) {
+  console.error('Usage: npm run -s phone -- --home DIR [--server URL] [--bluetooth URL] [--mdns] [--write-delay MS]');
   process.exit(2);
 }
 
 const print = (line: object): void => void process.stdout.write(`${JSON.stringify(line)}\n`);
 
-const device = createHeadlessDevice({ home, serverUrl: server, bluetoothUrl: bluetooth, mdns });
+const device = createHeadlessDevice({ home, serverUrl: server, bluetoothUrl: bluetooth, mdns, writeDelayMs });
 device.clipboard.onWrite((text) => print({ event: 'clipboard', text }));
 device.shade.setAccess(true);
 const app = await startHitherly(device);
