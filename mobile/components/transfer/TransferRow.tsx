@@ -17,6 +17,8 @@ interface Props {
   when?: string;
   /** Offered to screen readers, which cannot swipe. */
   onDelete?(): void;
+  /** While it is set, letting go is not a tap. */
+  swiping?: boolean;
 }
 
 export const TransferRow = memo(function TransferRow(props: Props): ReactElement {
@@ -46,7 +48,7 @@ export const TransferRow = memo(function TransferRow(props: Props): ReactElement
 });
 
 /** What the item is. For a received file it is also the button that opens it. */
-function Summary({ transfer, when, onDelete }: Props): ReactElement {
+function Summary({ transfer, when, onDelete, swiping }: Props): ReactElement {
   const shell = useShell();
   const say = useSnackbar();
   const attempt = useAttempt();
@@ -82,6 +84,7 @@ function Summary({ transfer, when, onDelete }: Props): ReactElement {
     <Touchable
       label={label}
       accessibilityHint="Opens the file"
+      disabled={swiping}
       onPress={() => attempt(open(localUri))}
       style={styles.summary}
       {...readerActions}

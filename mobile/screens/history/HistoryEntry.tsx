@@ -1,5 +1,5 @@
 import { isUnfinished, type Transfer } from '@hitherly/core';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { TransferRow } from '@/components/transfer/TransferRow';
@@ -17,9 +17,14 @@ interface Props {
 
 /** An unfinished item cannot be swiped away: that would look like a deletion while it is still going to be sent. */
 export const HistoryEntry = memo(function HistoryEntry({ transfer, onDelete }: Props): ReactElement {
+  const [swiped, setSwiped] = useState<Transfer>();
   const when = clockTime(transfer.createdAt);
   if (isUnfinished(transfer)) return <TransferRow transfer={transfer} when={when} />;
-  const remove = (): void => onDelete(transfer);
+
+  function remove(): void {
+    setSwiped(undefined);
+    onDelete(transfer);
+  }
 
   return (
     // The key stops the list from recycling a swiped row onto another entry.
@@ -28,9 +33,11 @@ export const HistoryEntry = memo(function HistoryEntry({ transfer, onDelete }: P
       rightThreshold={DELETING_DRAG}
       overshootRight={false}
       renderRightActions={() => <Bin />}
+      onSwipeableOpenStartDrag={() => setSwiped(transfer)}
+      onSwipeableClose={() => setSwiped(undefined)}
       onSwipeableOpen={remove}
     >
-      <TransferRow transfer={transfer} when={when} onDelete={remove} />
+      <TransferRow transfer={transfer} when={when} onDelete={remove} swiping={swiped === transfer} />
     </Swipeable>
   );
 });

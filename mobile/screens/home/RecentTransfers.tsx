@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { TransferRow } from '@/components/transfer/TransferRow';
 import { GroupTitle, Text } from '@/components/ui';
 import { momentInWords } from '@/components/words';
 import { SPACE } from '@/constants/theme';
 import { useHitherly } from '@/hooks/useHitherly';
 import { useToday } from '@/hooks/useToday';
+import { useWhileInFront } from '@/hooks/useWhileInFront';
 
 export function RecentTransfers(): ReactElement {
-  const transfers = useStore(useHitherly().history.recent);
+  const transfers = useWhileInFront(useHitherly().history.recent);
   const today = useToday();
 
   return (

@@ -9,7 +9,7 @@ import { useHitherly, useMacName } from '@/hooks/useHitherly';
 import { useShell } from '@/hooks/useShell';
 import { batchInWords, isSlowOverBluetooth } from './batch';
 
-export function BatchHeader({ transfers }: { transfers: readonly Transfer[] }): ReactElement {
+export function BatchHeader({ transfers, toCome }: { transfers: readonly Transfer[]; toCome: number }): ReactElement {
   const shell = useShell();
   const macName = useMacName();
   const { online } = useCurrentLink();
@@ -22,10 +22,10 @@ export function BatchHeader({ transfers }: { transfers: readonly Transfer[] }): 
     <View style={styles.header}>
       <View accessible>
         <Text size="lead" medium>
-          {batchInWords(transfers)}
+          {batchInWords(transfers, toCome)}
         </Text>
         <Text size="small" color="onSurfaceVariant">
-          {transfers.some(isUnfinished) ? meanwhile : `Sent files are in Downloads on ${macName}.`}
+          {toCome > 0 || transfers.some(isUnfinished) ? meanwhile : `Sent files are in Downloads on ${macName}.`}
         </Text>
       </View>
       {slow && (

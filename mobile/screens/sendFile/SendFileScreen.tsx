@@ -12,7 +12,7 @@ import { useFileBatch } from './useFileBatch';
 const renderFile = ({ item }: { item: Transfer }): ReactElement => <TransferRow transfer={item} />;
 
 export function SendFileScreen({ navigation }: ScreenProps): ReactElement {
-  const { transfers, busy, pickMore } = useFileBatch();
+  const { transfers, toCome, busy, pickMore } = useFileBatch();
   const bottomPadding = useBottomPadding();
 
   return (
@@ -34,7 +34,7 @@ export function SendFileScreen({ navigation }: ScreenProps): ReactElement {
             renderItem={renderFile}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={<BatchHeader transfers={transfers} />}
+            ListHeaderComponent={<BatchHeader transfers={transfers} toCome={toCome} />}
           />
           <View style={[styles.footer, bottomPadding]}>
             <Button kind="soft" icon="add" label="Send more files" busy={busy} onPress={pickMore} />

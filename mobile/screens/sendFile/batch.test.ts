@@ -7,7 +7,16 @@ describe('a batch of files', () => {
     [['done', 'sending'], '1 of 2 files sent'],
     [['done', 'failed', 'cancelled'], '1 of 3 files sent, 1 failed, 1 cancelled'],
   ])('sums up %j as "%s"', (states, words) => {
-    expect(batchInWords(states.map((state) => ({ state })))).toBe(words);
+    expect(
+      batchInWords(
+        states.map((state) => ({ state })),
+        0,
+      ),
+    ).toBe(words);
+  });
+
+  it('counts the files that are yet to be stored', () => {
+    expect(batchInWords([{ state: 'done' }], 499)).toBe('1 of 500 files sent');
   });
 
   const moving = { id: 'a', state: 'sending', route: 'bluetooth', sizeBytes: 1_000_000 };

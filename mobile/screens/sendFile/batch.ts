@@ -3,10 +3,11 @@ import { counted } from '../../components/words';
 
 const LONG_WAIT_SECONDS = 120;
 
-export function batchInWords(transfers: readonly Transfer[]): string {
+export function batchInWords(transfers: readonly Transfer[], toCome: number): string {
+  const total = transfers.length + toCome;
   const count = (wanted: TransferState): number => transfers.filter(({ state }) => state === wanted).length;
-  const files = counted(transfers.length, 'file');
-  if (count('done') === transfers.length) return `${files} sent`;
+  const files = counted(total, 'file');
+  if (count('done') === total) return `${files} sent`;
 
   const mishaps = (['failed', 'cancelled'] as const).filter((state) => count(state) > 0);
   return [`${count('done')} of ${files} sent`, ...mishaps.map((state) => `${count(state)} ${state}`)].join(', ');

@@ -14,7 +14,7 @@ async function accessFaults({ roots, rules }) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-/** `inspect` checks what is on a 320 dp display: with axe in light and dark, and for fit at 100% and 200% text. */
+/** `inspect` waits for a text at 320 dp, then checks access and fit: dark with 200% text, and light with 100%. */
 export const test = base.extend<{ inspect(state: string): Promise<void> }>({
   async inspect({ page, phone }, provide) {
     await phone.resize(320, 640);
