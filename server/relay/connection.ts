@@ -1,5 +1,6 @@
 import type { EventEmitter } from 'node:events';
 import type { IncomingMessage } from 'node:http';
+import { setTimeout } from 'node:timers';
 import { MIB, type RelaySocket } from './wire';
 
 /** The WebSocket under a Socket.IO socket. It exists before anyone has shown a token. */
