@@ -1,6 +1,6 @@
 import type { EventEmitter } from 'node:events';
 import type { IncomingMessage } from 'node:http';
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MIB, type RelaySocket } from './wire';
 
 /** The WebSocket under a Socket.IO socket. It exists before anyone has shown a token. */
@@ -79,7 +79,7 @@ export function pace(connection: Connection, socketsOfAccount: () => number): vo
   };
   const resumeWhenPaid = (): void => {
     const owedMs = paidUntil - performance.now();
-    if (owedMs > 0) setTimeout(resumeWhenPaid, owedMs).unref();
+    if (owedMs > 0) void sleep(owedMs, undefined, { ref: false }).then(resumeWhenPaid);
     else webSocket.resume();
   };
   for (const event of ['message', 'ping', 'pong']) webSocket.on(event, charge);
