@@ -59,6 +59,10 @@ export class Queue {
     this.expire();
   }
 
+  get size(): number {
+    return this.entries.size;
+  }
+
   /** Oldest first. */
   all(): Entry<Cargo>[] {
     return [...this.entries.values()].sort((a, b) => a.order - b.order);

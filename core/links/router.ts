@@ -22,6 +22,7 @@ export class Router {
   /** Announces a new item, and returns the `wantedAt` to pick its route with. */
   want(): number {
     this.wanted.emit();
+    this.sessions.get('cloud')?.callAgain();
     return this.clock.elapsed();
   }
 

@@ -14,6 +14,7 @@ const IDLE_SILENCE_MS = 25 * SECOND;
 const QUIET_GRACE_MS = 30 * SECOND;
 const SLOWEST_BYTES_PER_MS = (60 * KB) / SECOND;
 const HELLOS_REMEMBERED = 8;
+const IDLE_CALLS = 3;
 
 /** `vacant` is an open connection with no peer on it, and `quiet` one whose peer has stopped answering. */
 export type SessionState = 'dialling' | 'greeting' | 'vacant' | 'up' | 'quiet' | 'closed';
@@ -24,6 +25,8 @@ export interface SessionContext {
   screenOn: Pick<Watchable<boolean>, 'getState'>;
   ids: Ids;
   sealer: Sealer;
+  /** Whether anything is waiting for the peer. */
+  hasItems(): boolean;
   greeting(): Body<'hello'>;
   /** Whether the peer's own `hello` tells something new, which only an ack can confirm. */
   isNews(hello: Body<'hello'>): boolean;
@@ -44,7 +47,7 @@ export class Session {
   private readonly alarm: Alarm;
   private readonly flights = new Flights();
   /** Unanswered, oldest first. All but the last have been given up on, though a late ack still counts. */
-  private hellos: { id: string; sentAt: number; behind: number }[] = [];
+  private hellos: { id: string; sentAt: number; behind: number; prompted: boolean }[] = [];
   private binary = false;
   private enteredAt: number;
   private silentSince: number;
@@ -100,6 +103,14 @@ export class Session {
     if (this.state !== 'dialling' && this.state !== 'closed' && this.now >= this.helloGivenUpAt) this.sendHello();
   }
 
+  /** Starts asking for the peer of a vacant connection anew. */
+  callAgain(): void {
+    if (this.state !== 'vacant') return;
+    this.hellos = this.hellos.slice(-1);
+    this.probe();
+    this.schedule();
+  }
+
   close(reason: DownReason): void {
     if (this.state === 'closed') return;
     this.closeReason = reason;
@@ -132,9 +143,10 @@ export class Session {
     this.wire.send(this.context.sealer.seal(message), 'urgent');
   }
 
-  private sendHello(): void {
+  private sendHello(prompted = false): void {
     const id = this.context.ids.next();
-    this.hellos = [...this.hellos, { id, sentAt: this.now, behind: this.flights.sent }].slice(-HELLOS_REMEMBERED);
+    const hello = { id, prompted, sentAt: this.now, behind: this.flights.sent };
+    this.hellos = [...this.hellos, hello].slice(-HELLOS_REMEMBERED);
     this.post({ id, type: 'hello', seq: 0, body: this.context.greeting() });
     this.schedule();
   }
@@ -160,8 +172,9 @@ export class Session {
   private receiveHello(message: Message): void {
     const hello = BODIES.hello.safeParse(message.body).data;
     if (!hello) return this.answer(message, refused('unsupported'));
-    // On the relay, an earlier hello of ours may have gone to an empty room.
-    if (this.state !== 'up' && this.transport.waitsForPeer) this.sendHello();
+    // On the relay, an earlier hello of ours may have gone to an empty room. One more is enough: two sides that
+    // each met every hello with another would never stop.
+    if (this.state !== 'up' && this.transport.waitsForPeer && !this.hellos.at(-1)?.prompted) this.sendHello(true);
     else if (this.state !== 'up' || this.context.isNews(hello)) this.probe();
     this.answer(message, { ...OK, ...this.context.greeting() });
   }
@@ -174,7 +187,7 @@ export class Session {
     const ack = parseAck(message.body);
     if (!hello) return flight?.events?.onAck(ack);
 
-    this.hellos = this.hellos.slice(this.hellos.indexOf(hello) + 1);
+    this.hellos = [];
     this.flights.markOvertaken(hello.behind);
     this.binary = [ack, this.context.greeting()].every(({ features }) => features?.includes('binary'));
     this.enter('up');
@@ -195,8 +208,11 @@ export class Session {
           [handshakeEnd, () => (transport.waitsForPeer ? this.enter('vacant') : this.close('no_answer'))],
           [hellos.length > 0 ? this.helloGivenUpAt : Infinity, hello],
         ];
-      case 'vacant':
-        return [[this.helloGivenUpAt + backoff(hellos.length, transport.answerMs, 5 * MINUTE), hello]];
+      case 'vacant': {
+        // A peer that joins says hello, so asking again only makes up for one that got lost.
+        const matters = hellos.length < IDLE_CALLS || this.context.hasItems() || this.context.screenOn.getState();
+        return matters ? [[this.helloGivenUpAt + backoff(hellos.length, SECOND * 2, 5 * MINUTE), hello]] : [];
+      }
       case 'quiet':
         return [
           [this.enteredAt + QUIET_GRACE_MS, () => this.close('quiet')],

@@ -21,6 +21,11 @@ abstract class Device<App extends Pick<Hitherly, 'history' | 'sendFiles'>> {
     private readonly server: Server,
   ) {}
 
+  /** From the first moment of a start, where `running` is from its end. */
+  get alive(): boolean {
+    return this.life.alive;
+  }
+
   /** Never resolves if it crashes while starting. */
   async start(): Promise<void> {
     const life = (this.life = new Life());

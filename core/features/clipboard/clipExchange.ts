@@ -4,7 +4,7 @@ import { CLIP_LANE } from '../../delivery/outbox';
 import { REASONS } from '../../delivery/reasons';
 import type { Incoming } from '../../delivery/receiver';
 import type { Transfer } from '../../delivery/transfer';
-import type { Clipboard, Crypto } from '../../platform';
+import type { Clipboard, Platform } from '../../platform';
 import { sha256Hex } from '../../protocol/keys';
 import { MAX_CLIP_BYTES } from '../../protocol/limits';
 import { OK, refused, type Ack, type Body } from '../../protocol/messages';
@@ -13,6 +13,8 @@ import { Signal } from '../../util/signal';
 import { firstCharacters } from '../../util/text';
 
 const PREVIEW_LENGTH = 80;
+/** Longer than Auto-copy takes from a copy to reading it. */
+const READER_DELAY_MS = 1500;
 
 type Clip = Body<'clip'>;
 
@@ -22,11 +24,13 @@ export class ClipExchange {
   readonly writing = new Signal();
   /** The clip that both clipboards were last known to hold. */
   private shared: { hash: string; direction: Transfer['direction'] } | null = null;
+  /** The last clip that arrived or that the user sent. */
+  private handled = { hash: '', at: -Infinity };
   private lastSentId: string | null = null;
 
   constructor(
     private readonly delivery: Delivery,
-    private readonly crypto: Crypto,
+    private readonly platform: Pick<Platform, 'crypto' | 'clock'>,
     private readonly clipboard: Pick<Clipboard, 'write'>,
   ) {
     delivery.receiver.handle('clip', (incoming) => delivery.ledger.once(incoming.id, () => this.apply(incoming)));
@@ -34,7 +38,7 @@ export class ClipExchange {
       const { id, kind, state } = entry.transfer;
       if (kind !== 'clipboard' || state !== 'sending' || id === this.lastSentId || !carries('message')(entry)) return;
       this.lastSentId = id;
-      this.shared = { hash: sha256Hex(crypto, (entry.cargo.body as Clip).text), direction: 'out' };
+      this.shared = { hash: sha256Hex(platform.crypto, (entry.cargo.body as Clip).text), direction: 'out' };
     });
   }
 
@@ -42,6 +46,7 @@ export class ClipExchange {
     const body = sensitive ? { text, sensitive } : { text };
     const shownAs = text.length <= MAX_CLIP_BYTES && this.describe(body);
     if (!shownAs || shownAs.sizeBytes > MAX_CLIP_BYTES) throw new Refusal('too_large', REASONS.clipTooLarge);
+    if (!options.replaceable) this.noteHandled(sha256Hex(this.platform.crypto, text));
     return this.delivery.outbox.send({
       type: 'clip',
       body,
@@ -52,15 +57,22 @@ export class ClipExchange {
     });
   }
 
-  justArrived(text: string): boolean {
-    const isLatest = this.shared?.direction === 'in' && this.delivery.outbox.pending(CLIP_LANE).length === 0;
-    return isLatest && this.shared?.hash === sha256Hex(this.crypto, text);
+  /** Whether Auto-copy has read the peer's own clip, or one that a quick tap has sent already. */
+  isOldNews(text: string): boolean {
+    const hash = sha256Hex(this.platform.crypto, text);
+    if (hash === this.handled.hash && this.platform.clock.elapsed() - this.handled.at < READER_DELAY_MS) return true;
+    const nothingSince = this.shared?.direction === 'in' && this.delivery.outbox.pending(CLIP_LANE).length === 0;
+    return nothingSince && this.shared?.hash === hash;
+  }
+
+  private noteHandled(hash: string): void {
+    this.handled = { hash, at: this.platform.clock.elapsed() };
   }
 
   private describe({ text, sensitive }: Clip): Pick<Transfer, 'kind' | 'sizeBytes' | 'textPreview'> {
     return {
       kind: 'clipboard',
-      sizeBytes: this.crypto.toBytes(text, 'utf8').length,
+      sizeBytes: this.platform.crypto.toBytes(text, 'utf8').length,
       textPreview: sensitive ? undefined : firstCharacters(text, PREVIEW_LENGTH),
     };
   }
@@ -74,9 +86,10 @@ export class ClipExchange {
     };
     if (fields.sizeBytes > MAX_CLIP_BYTES) return tooLarge(REASONS.clipTooLarge);
 
-    const hash = sha256Hex(this.crypto, body.text);
+    const hash = sha256Hex(this.platform.crypto, body.text);
     if (this.shared?.direction === 'out' && this.shared.hash === hash) return OK;
     this.shared = { hash, direction: 'in' };
+    this.noteHandled(hash);
     this.writing.emit();
     if (!(await this.clipboard.write(body.text, body.sensitive ?? false))) return tooLarge(REASONS.clipboardRefused);
     queue.note(fields, { state: 'done' });

@@ -15,7 +15,7 @@ export interface ClipboardFeature {
 
 export function startClipboard(context: FeatureContext): ClipboardFeature {
   const { platform, pairing, queue, fileSender, ids } = context;
-  const exchange = new ClipExchange(context, platform.crypto, platform.clipboard);
+  const exchange = new ClipExchange(context, platform, platform.clipboard);
 
   return {
     async send(content, idAt = () => ids.next()) {
@@ -32,7 +32,7 @@ export function startClipboard(context: FeatureContext): ClipboardFeature {
 
     async sendAutomatically(content) {
       releaseFiles(context, content);
-      if (content.kind !== 'text' || content.sensitive || !content.text || exchange.justArrived(content.text)) return;
+      if (content.kind !== 'text' || content.sensitive || !content.text || exchange.isOldNews(content.text)) return;
       try {
         await exchange.send(content, { replaceable: true });
       } catch (error) {
