@@ -80,14 +80,14 @@ export class FileReceiver {
     const { id, body } = incoming;
     const earlier = await ledger.answerTo(id);
     if (earlier) return earlier.ok ? { ...OK, next: body.chunks + 1 } : earlier;
-    if (body.size <= MAX_FILE_BYTES && !isPossible(body)) return refused('unsupported');
 
     const arrival = this.find(id) ?? this.draw(incoming);
     if (!queue.holds(arrival)) await queue.add(arrival);
     if (!queue.holds(arrival)) return refused('cancelled');
     const { size, chunks } = layoutOf(arrival);
-    if (size !== body.size || chunks !== body.chunks) return this.fail(id, 'corrupt', REASONS.damaged);
     if (size > MAX_FILE_BYTES) return this.fail(id, 'too_large', REASONS.fileTooLarge);
+    const isSound = isPossible(body) && size === body.size && chunks === body.chunks;
+    if (!isSound) return this.fail(id, 'corrupt', REASONS.damaged);
 
     const { next, writtenBytes, receivedBytes } = await this.drafts.open(arrival);
     if (size - writtenBytes > (await platform.downloads.freeBytes()))

@@ -4,8 +4,19 @@ import { Alarm } from '../../util/alarm';
 import { RateMeter, type Reading } from './rateMeter';
 
 const MAX_BYTES = 4 * MB;
-/** How early the next chunk goes, to cover timers and the time that sealing it takes. */
-const LEAD_MS = 2;
+
+// A chunk goes early by a timer's tick and a share of the delay, or by a multiple of the jitter if that is more.
+const TICK_MS = 1;
+const DELAY_SHARE = 0.03;
+const JITTERS = 1.5;
+
+const SEARCHING_GAIN = 2;
+const PROBING_GAIN = 1.5;
+const CYCLE_ROUNDS = 8;
+const DRAINING_ROUND = 1;
+const PROBING_ROUND = 5;
+/** How much of the delay beyond the bare round trip a draining round takes for a queue of our own making. */
+const DRAINED_SHARE = 0.25;
 
 /** One chunk's place, first in line and then in flight. */
 export interface Slot {
@@ -22,6 +33,9 @@ interface Claim {
 /**
  * Decides when the next chunk goes on one link. Each is timed to reach the bottleneck just as the one before it
  * leaves, so the link stays busy and a clip finds little more than one chunk ahead of it.
+ *
+ * The pace doubles while the link keeps up. After that, one round trip in each cycle sends faster, or a link that has
+ * sped up would never show it, and one holds back, or a standing queue would come to pass for the link's own delay.
  */
 export class SendWindow {
   private readonly meter = new RateMeter();
@@ -30,6 +44,7 @@ export class SendWindow {
   private readonly alarm: Alarm;
   private flyingBytes = 0;
   private lastAckAt = -Infinity;
+  private plannedAt = Infinity;
 
   constructor(
     private readonly clock: Clock,
@@ -66,24 +81,32 @@ export class SendWindow {
       const claim = [...this.line].reduce((best, other) => (other.rank < best.rank ? other : best));
       const now = this.clock.elapsed();
       const dueAt = this.dueAt(claim.bytes);
+      // Counting from when it was meant to go makes late timers a part of the delay, so they are allowed for.
+      const sentAt = Math.min(now, this.plannedAt);
+      this.plannedAt = dueAt > now ? dueAt : Infinity;
       if (dueAt > now) return this.alarm.ringBy(dueAt);
       this.line.delete(claim);
-      this.flying.set(claim, this.meter.sent(now, this.flying.size === 0));
+      this.flying.set(claim, this.meter.sent(sentAt, this.flying.size === 0));
       this.flyingBytes += claim.bytes;
       claim.send();
     }
+    this.plannedAt = Infinity;
   }
 
   private dueAt(bytes: number): number {
     const total = this.flyingBytes + bytes;
     if (total <= CHUNK_BYTES) return -Infinity;
-    const pace = this.meter.paceBytesPerMs;
-    const roundTripMs = this.roundTripMs();
-    if (pace === 0 || total > Math.min(MAX_BYTES, pace * (roundTripMs + LEAD_MS) + 2 * CHUNK_BYTES)) return Infinity;
+    const { bytesPerMs, delayMs, jitterMs, steadyRounds } = this.meter;
+    const round = steadyRounds % CYCLE_ROUNDS;
+    const pace = bytesPerMs * (steadyRounds === 0 ? SEARCHING_GAIN : round === PROBING_ROUND ? PROBING_GAIN : 1);
+    const leadMs = Math.max(TICK_MS + DELAY_SHARE * delayMs, JITTERS * jitterMs);
+    const drainMs = DRAINED_SHARE * Math.max(0, delayMs - this.roundTripMs());
+    const horizonMs = delayMs + (round === DRAINING_ROUND ? jitterMs - drainMs : leadMs);
+    if (pace === 0 || total > Math.min(MAX_BYTES, pace * horizonMs + 2 * CHUNK_BYTES)) return Infinity;
 
-    // The last ack shows that the link was free for the chunks after it one round trip earlier.
-    let freeAt = this.lastAckAt - roundTripMs;
-    for (const [claim, { sentAt }] of this.flying) freeAt = Math.max(freeAt, sentAt) + claim.bytes / pace;
-    return freeAt - LEAD_MS;
+    // The last ack shows when the link was free for the chunks after it.
+    let dueAt = this.lastAckAt - horizonMs;
+    for (const [claim, { sentAt }] of this.flying) dueAt = Math.max(dueAt, sentAt - leadMs) + claim.bytes / pace;
+    return dueAt;
   }
 }
