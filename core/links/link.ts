@@ -73,6 +73,12 @@ export class Link {
     this.session?.probe();
   }
 
+  /** The user has asked for another try, which also ends a rest. */
+  redial(): void {
+    this.restUntil = -Infinity;
+    if (this.session?.state !== 'up') this.reset();
+  }
+
   /** Drops the session without counting that against the route. */
   reset(): void {
     const { session } = this;

@@ -65,7 +65,7 @@ export class MacLinks {
 
   /** Gives up on what each link that is not up is waiting for, and dials anew. */
   redial(): void {
-    for (const route of ROUTES) if (!this.router.isUp(route)) this.links[route].reset();
+    for (const route of ROUTES) this.links[route].redial();
     this.review();
   }
 
