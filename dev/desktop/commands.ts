@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import QRCode from 'qrcode';
 import type { NodeMac } from '../mac/nodeMac';
 import { fileAt } from '../node/files';
@@ -41,9 +42,12 @@ export function createCommands(mac: NodeMac, narrator: Narrator, print: Print, h
     send: {
       parameters: ['PATH…'],
       summary: 'Send files: type their paths, or drop them here',
-      async run(paths) {
+      async run(typed) {
         needPhone();
-        narrator.follow(await mac.sendFiles(typedPaths(paths).map(fileAt)));
+        const paths = typedPaths(typed);
+        const folder = paths.find((path) => statSync(path, { throwIfNoEntry: false })?.isDirectory());
+        if (folder) throw new Error(`${folder} is a folder. Only files can be sent.`);
+        narrator.follow(await mac.sendFiles(paths.map(fileAt)));
       },
     },
     reply: {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { HeadlessPhone } from '../headless/driver';
 import { startDesktop } from './desktop';
 import { readOptions } from './options';
@@ -17,7 +17,7 @@ function scratch() {
   return { at, flags: ['--port', '0', '--home', at('mac'), '--downloads', at('Downloads'), '--name', 'Desk'] };
 }
 
-/** Like the one in Windows, it rewrites line ends. */
+/** As some real ones do, it rewrites line ends and ends a text at a NUL. */
 const memoryClipboard = (text) => ({
   text,
   reads: 0,
@@ -26,7 +26,7 @@ const memoryClipboard = (text) => ({
     return this.text;
   },
   async write(next) {
-    this.text = next.replace(/\r?\n/g, '\r\n');
+    this.text = next.split('\0')[0].replace(/\r?\n/g, '\r\n');
   },
 });
 
@@ -69,6 +69,20 @@ describe('with a phone', () => {
     expect(screen()).not.toMatch(/from the\s+(desk|phone$)/m);
   });
 
+  it('goes on watching after a read of the clipboard that never ends', async () => {
+    const { clipboard, arrivals } = await pairedDesk();
+    vi.spyOn(clipboard, 'read').mockReturnValueOnce(new Promise(() => {}));
+    clipboard.text = 'copied meanwhile';
+    await eventually(() => arrivals).toEqual(['copied meanwhile']);
+  });
+
+  it('does not tell the phone that a clip arrived when the clipboard cut it', async () => {
+    const { phone, screen } = await pairedDesk();
+    await phone.sendClip('before\0after');
+    await eventually(() => phone.state()).toMatchObject({ transfers: [{ state: 'failed' }] });
+    expect(screen()).toContain('cut the text at a NUL');
+  });
+
   it('sends typed and dropped paths, names the one that is missing, and saves what arrives', async () => {
     const { at, desktop, phone, screen } = await pairedDesk();
     const names = ['a b.txt', 'c d.txt', "it's mine.txt"];
@@ -77,6 +91,8 @@ describe('with a phone', () => {
     await desktop.obey(`send ${at('a\\ b.txt')} ${at('missing.txt')} '${at('c d.txt')}' `);
     await eventually(() => readdirSync(at('phone', 'Downloads')).sort()).toEqual(names);
     expect(screen()).toContain('Did not send missing.txt. This file could not be read');
+    await desktop.obey(`send ${at()}`);
+    expect(screen()).toContain('is a folder');
 
     await phone.do({ do: 'sendFiles', paths: [at('a b.txt')] });
     await eventually(screen).toContain(`Received ${at('Downloads', 'a b.txt')}`);

@@ -22,7 +22,10 @@ export async function startDesktop(options: Options, clipboard: SystemClipboard,
     port: options.port,
     ...(options.lan && { host: '0.0.0.0', publicHost: () => lanHost(options.interface) }),
     async onClip(text) {
-      await watch.write(text);
+      await watch.write(text).catch((error: Error) => {
+        complain(error);
+        throw error;
+      });
       print('The phone’s clipboard is ready to paste.');
     },
   });

@@ -7,5 +7,11 @@ import untildify from 'untildify';
 export const typedPath = (text: string): string => resolve(process.env.INIT_CWD ?? '', untildify(text));
 
 /** One path typed as it is, spaces and all, or several quoted as a terminal quotes the files dropped on it. */
-export const typedPaths = (text: string): string[] =>
-  existsSync(typedPath(text)) ? [typedPath(text)] : split(text).map(typedPath);
+export function typedPaths(text: string): string[] {
+  if (existsSync(typedPath(text))) return [typedPath(text)];
+  try {
+    return split(text).map(typedPath);
+  } catch {
+    throw new Error('There is no such file, or a quote is left open.');
+  }
+}
