@@ -19,7 +19,6 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   plugins: [
     // Below 31 a Bluetooth scan needs the location permission. The Mac speaks ws://, with every message sealed.
     ['expo-build-properties', { android: { minSdkVersion: 31, usesCleartextTraffic: true } }],
-    ['expo-camera', { recordAudioAndroid: false }],
     [
       'expo-splash-screen',
       {
@@ -32,7 +31,6 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
     ['./plugins/withPalette.ts', palette],
     ['./plugins/withStorageLimit.ts', { megabytes: 1024 }],
     './plugins/withoutDeviceTransfer.ts',
-    './plugins/withoutUsageReports.ts',
     './plugins/withReleaseRules.ts',
   ],
 });

@@ -3,12 +3,10 @@ import './lib/globals';
 import { startHitherly, type Hitherly } from '@hitherly/core';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { AppRegistry } from 'react-native';
-import { App } from './App';
+import { lazy } from 'react';
 import { platform } from './lib/platform';
 import { shell } from './lib/shell';
 import { untilItWorks } from './lib/untilItWorks';
-import { SERVICE_TASK } from './modules/presence';
 
 const start: () => Promise<Hitherly> = untilItWorks(() => startHitherly(platform));
 
@@ -22,7 +20,9 @@ function startWithoutScreen(): void {
 // A boot, the tile, a share and Auto-copy all need the core while no screen exists.
 startWithoutScreen();
 platform.inbox.onItem(startWithoutScreen);
-AppRegistry.registerHeadlessTask(SERVICE_TASK, () => () => new Promise<void>(() => {}));
+
+// Loading the screens starts Reanimated's frame loop, which stops only when a screen is left. With none it never would.
+const App = lazy(async () => ({ default: (await import('./App')).App }));
 
 void preventAutoHideAsync();
 registerRootComponent(() => <App start={start} shell={shell} />);

@@ -1,6 +1,6 @@
 import type { CopySignal, CopyWatcher } from '@hitherly/core';
 import { createStore } from 'zustand/vanilla';
-import native from '@/modules/copy-watcher';
+import native from '../modules/copy-watcher';
 
 const running = createStore<boolean>(() => native.isRunning());
 native.addListener('onRunning', (event) => running.setState(event.running));

@@ -1,6 +1,6 @@
 import type { InstalledApp, PostedNotification, Shade, ShadeEvent } from '@hitherly/core';
 import { createStore } from 'zustand/vanilla';
-import native from '@/modules/notification-listener';
+import native from '../modules/notification-listener';
 import { inFront } from './inFront';
 
 const access = createStore<boolean>(() => native.hasAccess());

@@ -10,7 +10,12 @@ const ACTIONS: Record<Exclude<SystemScreen, 'app'>, ActivityAction> = {
   wifi: ActivityAction.WIFI_SETTINGS,
 };
 
+/** The refusal of a second tap. */
+const ALREADY_OPENING = 'E_ACTIVITY_ALREADY_STARTED';
+
 export function openSystemScreen(screen: SystemScreen): void {
   const opening = screen === 'app' ? Linking.openSettings() : startActivityAsync(ACTIONS[screen]);
-  opening.catch(() => presence.toast('That screen would not open. Find it in your phone’s Settings.'));
+  opening.catch(({ code }: { code?: string }) => {
+    if (code !== ALREADY_OPENING) presence.toast('That screen would not open. Find it in your phone’s Settings.');
+  });
 }

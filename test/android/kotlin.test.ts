@@ -1,7 +1,17 @@
+import { MAX_FILE_BYTES } from '@hitherly/core/protocol/limits';
 import { spawnSync } from 'node:child_process';
 import { describe, expect, test } from 'vitest';
+import { isInstalled, isOnClasspath } from './libraries';
 import { captured, find, kotlinIn, MOBILE, MODULES, read, ROOT } from './project';
-import { declarationsIn, resourcesIn, resourcesNamedIn } from './symbols';
+import {
+  declarationsIn,
+  importsIn,
+  publicDeclarationsIn,
+  resourcesIn,
+  resourcesNamedIn,
+  unimportedIn,
+  unknownTypesIn,
+} from './symbols';
 import { elements, nameOf, parseXml } from './xml';
 
 const namespaceOf = ({ folder }) => captured(read(folder, 'android/build.gradle'), /namespace ['"](.+)['"]/g)[0];
@@ -19,9 +29,11 @@ test('the Kotlin parses and keeps its style', ({ skip }) => {
 });
 
 describe.each(MODULES)('$name', (module) => {
-  const needs = captured(read(module.folder, 'android/build.gradle'), /project\(['"]:([\w-]+)/g);
+  const gradle = read(module.folder, 'android/build.gradle');
+  const needs = captured(gradle, /project\(['"]:([\w-]+)/g);
   const visible = MODULES.filter(({ name }) => name === module.name || needs.includes(name));
   const kotlin = kotlinIn(module.main);
+  const imports = kotlin.flatMap(({ code }) => importsIn(code));
 
   test('depends only on modules that exist', () => {
     expect(visible.map(({ name }) => name)).toEqual(expect.arrayContaining(needs));
@@ -30,14 +42,43 @@ describe.each(MODULES)('$name', (module) => {
   test('has each class that its manifest and its module config name', () => {
     const manifest = parseXml(`${module.main}/AndroidManifest.xml`);
     const components = elements(manifest, 'activity', 'service', 'receiver', 'provider').map(nameOf);
-    const { android } = JSON.parse(read(module.folder, 'expo-module.config.json'));
-    expect(missing([...components, ...android.modules], declarationsIn(module.main))).toEqual([]);
+    expect(missing([...components, ...module.classes], declarationsIn(module.main))).toEqual([]);
   });
 
-  test('imports from our other modules only what its dependencies declare', () => {
-    const imports = kotlin.flatMap(({ code }) => captured(code, /^import (app\.hitherly\.\w+\.\w+)/gm));
-    const declared = visible.flatMap((other) => [...declarationsIn(other.main), `${namespaceOf(other)}.R`]);
-    expect(missing(imports, declared)).toEqual([]);
+  test('imports from our other modules only what its dependencies make public', () => {
+    const ours = imports.filter((name) => name.startsWith('app.hitherly.'));
+    const declared = visible.flatMap((other) => [...publicDeclarationsIn(other.main), `${namespaceOf(other)}.R`]);
+    expect(missing(ours, declared)).toEqual([]);
+  });
+
+  test('imports only from libraries that are on its classpath', () => {
+    const linked = captured(gradle, /implementation '([\w.-]+:[\w.-]+)/g);
+    expect(imports.filter((name) => !isOnClasspath(name, linked))).toEqual([]);
+  });
+
+  test('imports only what the installed Expo and React Native make public', () => {
+    const theirs = imports.filter((name) => /^(expo|com\.facebook)\./.test(name));
+    expect(theirs.filter((name) => !isInstalled(name))).toEqual([]);
+  });
+
+  test('imports or declares each type that it names', () => {
+    const declared = declarationsIn(module.main);
+    expect(kotlin.flatMap(({ code }) => unknownTypesIn(code, declared))).toEqual([]);
+  });
+
+  test('imports all that it uses of our other modules', () => {
+    const elsewhere = MODULES.filter((other) => other !== module).flatMap(({ main }) => publicDeclarationsIn(main));
+    expect(kotlin.flatMap(({ code }) => unimportedIn(code, elsewhere))).toEqual([]);
+  });
+
+  test('logs nothing but fixed phrases', () => {
+    const calls = kotlin.flatMap(({ code }) => code.match(/\b(Log\.\w+|println|printStackTrace)\(.*/g) ?? []);
+    expect(calls.filter((call) => !/^Log\.\w\("Hitherly", "[\w ]+"\)$/.test(call))).toEqual([]);
+  });
+
+  test('makes no PendingIntent that another app could change', () => {
+    const calls = kotlin.flatMap(({ code }) => code.match(/\bPendingIntent\.get\w+\(.*/g) ?? []);
+    expect(calls.filter((call) => !call.includes('FLAG_IMMUTABLE'))).toEqual([]);
   });
 
   test('has each resource that its XML names', () => {
@@ -66,6 +107,11 @@ test('each action of ours that Kotlin sends has a component that answers it', ()
     );
   expect(actions('*.kt')).not.toEqual([]);
   expect(missing(actions('*.kt'), actions('AndroidManifest.xml'))).toEqual([]);
+});
+
+test('the share target refuses a file at the same size as the core', () => {
+  const [copies] = find(MOBILE, 'modules/inbox/**/OutgoingCopies.kt');
+  expect(2 ** Number(captured(read(copies), /MAX_FILE_BYTES = 1L shl (\d+)/g)[0])).toBe(MAX_FILE_BYTES);
 });
 
 test("the tile and the notices show the app's mark", () => {

@@ -136,34 +136,36 @@ test('the native theme is Material 3 in the colours of the palette', () => {
 });
 
 test("each class and resource in the app's manifest and theme exists", () => {
-  const classes = elements(manifest, 'application', 'activity', 'service', 'receiver', 'provider')
-    .filter((element) => !isRemoval(element))
-    .map((element) => nameOf(element).replace(/^\./, 'app.hitherly.'));
+  const classes = elements(manifest, 'application', 'activity', 'service', 'receiver', 'provider').map((element) =>
+    nameOf(element).replace(/^\./, 'app.hitherly.'),
+  );
   expect(declarationsIn(main)).toEqual(expect.arrayContaining(classes));
 
   const named = ['AndroidManifest.xml', 'res/values/styles.xml'].flatMap((path) => resourcesNamedIn(join(main, path)));
   expect([main, ...MODULES.map((module) => module.main)].flatMap(resourcesIn)).toEqual(expect.arrayContaining(named));
 });
 
-test.each(MODULES)('autolinking finds $name', ({ name }) => {
+test.each(MODULES)('autolinking finds $name', ({ name, classes }) => {
   const project = expoProjects.find(({ sourceDir }) => sourceDir === join(copy, 'modules', name, 'android'));
-  expect(project).toMatchObject({ name, modules: [{ classifier: expect.stringMatching(/^app\.hitherly\./) }] });
+  expect(project).toMatchObject({ name, modules: classes.map((classifier) => ({ classifier })) });
 });
 
-test("ML Kit's usage reports have no way out", () => {
-  const removed = elements(manifest, 'service', 'receiver').filter(isRemoval).map(nameOf);
-  expect(removed.map((name) => name.replace('com.google.android.datatransport.runtime.', ''))).toEqual([
-    'backends.TransportBackendDiscovery',
-    'scheduling.jobscheduling.JobInfoSchedulerService',
-    'scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver',
-  ]);
-});
-
-test('no native library is, or links, a tracker', () => {
+test('no native library of a release is, or links, a tracker', () => {
   const linked = [...libraries, join(copy, 'android/app')]
     .flatMap((library) => find(library, 'build.gradle*'))
-    .flatMap((path) => captured(read(path), /['"]([\w.-]+:[\w.-]+)[:'"]/g));
-  expect(linked).toContain('com.google.mlkit:barcode-scanning');
+    .flatMap((path) => captured(read(path).replace(/^\s*debugOnly .*/gm, ''), /['"]([\w.-]+:[\w.-]+)[:'"]/g));
+  expect(linked).toContain('com.google.zxing:core');
   const packages = libraries.flatMap((library) => captured(library, /.*node_modules\/(.+)/g));
   expect([...packages, ...linked].filter((name) => name.match(TRACKER_PACKAGES))).toEqual([]);
+});
+
+test("the system's WebView is told not to report its use", () => {
+  const optOut = merged('meta-data').filter((one) => nameOf(one) === 'android.webkit.WebView.MetricsOptOut');
+  expect(optOut.map((one) => attribute(one, 'value'))).toEqual(['true']);
+});
+
+test('the app targets an Android that lets it reach the local network without ACCESS_LOCAL_NETWORK', () => {
+  const versions = read(ROOT, 'node_modules/react-native/gradle/libs.versions.toml');
+  expect(read(copy, 'android/gradle.properties')).not.toContain('targetSdkVersion');
+  expect(Number(captured(versions, /^targetSdk = "(\d+)"/gm)[0])).toBeLessThan(37);
 });

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, realpathSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -12,11 +12,15 @@ export const MOBILE = join(ROOT, 'mobile');
 export const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
 export const find = (cwd: string, pattern: string) => globSync(pattern, { cwd, absolute: true }).sort();
 
-/** Our own native modules. */
-export const MODULES = find(MOBILE, 'modules/*/index.ts').map((index) => {
-  const folder = dirname(index);
-  return { name: basename(folder), folder, main: join(folder, 'android/src/main') };
+/** Our own Gradle projects. */
+export const MODULES = find(MOBILE, 'modules/*/expo-module.config.json').map((config) => {
+  const folder = dirname(config);
+  const classes: string[] = JSON.parse(read(config)).android?.modules ?? [];
+  return { name: basename(folder), folder, main: join(folder, 'android/src/main'), classes };
 });
+
+/** Those that JavaScript talks to. */
+export const BRIDGED = MODULES.filter(({ folder }) => existsSync(join(folder, 'index.ts')));
 
 /** The Kotlin files below a folder, without their comments. */
 export const kotlinIn = (folder: string) =>

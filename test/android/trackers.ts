@@ -3,8 +3,8 @@ const anyOf = (words: string) => new RegExp(words.trim().replaceAll('.', '\\.').
 /** Parts of the names of npm and Maven packages that do analytics, attribution, ads or crash reports. */
 export const TRACKER_PACKAGES = anyOf(`
   amplitude analytics appcenter appsflyer braze bugsnag com.adjust com.facebook.android crashlytics datadog
-  expo-insights expo-observe fbsdk firebase installreferrer instabug mixpanel newrelic onesignal play-services-ads
-  play-services-measurement posthog react-native-adjust react-native-branch @segment sentry telemetry
+  datatransport expo-insights expo-observe fbsdk firebase installreferrer instabug mixpanel mlkit newrelic onesignal
+  play-services posthog react-native-adjust react-native-branch @segment sentry telemetry
 `);
 
 export const TRACKER_HOSTS = anyOf(`
