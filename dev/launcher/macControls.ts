@@ -32,7 +32,7 @@ export class MacControls {
         if (state.checkCode === previous.checkCode) this.changed.emit();
         else this.showCode('fresh');
       }),
-      mac.history.revision.subscribe(() => {
+      mac.history.recent.subscribe(() => {
         this.removeSentCopies();
         this.changed.emit();
       }),

@@ -16,7 +16,10 @@ test('check 12: Auto-copy asks for consent, and is on only while its service run
   });
 
   await test.step('with the service running, a copy needs no tap', async () => {
-    await phone.turnOnAutoCopy();
+    await phone.switch('Auto-copy').click();
+    await phone.tap('Open accessibility settings');
+    await phone.flipAndGoBack();
+    await expect(phone.switch('Auto-copy')).toBeChecked();
     await phone.openTab('Home');
     await phone.inNotes('Copy', 'no tap');
     await expect(mac.clipboard).toHaveText('no tap');
@@ -34,8 +37,7 @@ test('a password is never auto-sent, and leaves no preview when sent by hand', a
   await phone.pair();
   await phone.turnOnAutoCopy();
   await phone.inNotes('Copy as password', 'correct horse');
-  await phone.openTab('History');
-  await phone.openTab('Home');
+  await phone.outwaitAutoCopy();
   await expect(mac.clipboard).toBeEmpty();
 
   await phone.tap('Send clipboard');

@@ -19,6 +19,7 @@ test('check 6: a copy on the Mac lands on the phone’s clipboard, and is not ec
   await phone.inNotes('Paste');
   await expect(phone.note).toHaveValue('abc');
 
+  await phone.outwaitAutoCopy();
   // Clips keep their order, so an echo would be in the list before this one.
   await phone.inNotes('Share', 'later');
   await expect(mac.clipboard).toHaveText('later');

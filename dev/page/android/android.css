@@ -157,6 +157,7 @@
 .launcher p {
   font-size: 18px;
   line-height: 26px;
+  text-wrap: balance;
 }
 
 .launcher .row {

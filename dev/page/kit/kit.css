@@ -9,9 +9,9 @@ body {
   margin: 0;
   background: var(--surface);
   color: var(--onSurface);
-  font:
-    14px system-ui,
-    sans-serif;
+  /* The fonts that react-native-web gives the app. */
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  font-size: 14px;
 }
 
 *,
@@ -217,7 +217,7 @@ body {
   gap: 10px;
   padding: 10px;
   border-radius: 14px;
-  background: var(--surfaceContainerHighest);
+  background: var(--surfaceContainer);
 }
 
 .banner strong {

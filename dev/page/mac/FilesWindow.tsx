@@ -1,5 +1,5 @@
 import { isUnfinished } from '@hitherly/core/delivery/transfer';
-import type { DragEvent, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { chooseFiles } from '../../browser/sources';
 import type { MacView } from '../../launcher/contract';
 import { dropOnMac, tellMac } from '../desk';
@@ -8,21 +8,11 @@ import { Card } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { outcomeOf } from './outcome';
 
-function drop(event: DragEvent): void {
-  event.preventDefault();
-  void dropOnMac(Array.from(event.dataTransfer.files));
-}
-
 export function FilesWindow({ sent, downloads, downloadsFolder }: MacView): ReactElement {
   const leaving = sent.filter(({ kind }) => kind === 'file').filter((file, age) => age === 0 || isUnfinished(file));
   return (
     <Card title="Files">
-      <button
-        className="tappable drop-zone"
-        onClick={() => chooseFiles().then(dropOnMac)}
-        onDragOver={(event) => event.preventDefault()}
-        onDrop={drop}
-      >
+      <button className="tappable drop-zone" onClick={() => chooseFiles().then(dropOnMac)}>
         <Icon name="upload-file" size={20} />
         Drop or choose files to send
       </button>

@@ -1,7 +1,7 @@
 import { ROUTE_NAMES } from '@hitherly/core/links/status';
-import type { ReactElement } from 'react';
+import type { DragEvent, ReactElement } from 'react';
 import type { DeskState, MacView } from '../../launcher/contract';
-import { tellMac, useDesk } from '../desk';
+import { dropOnMac, tellMac, useDesk } from '../desk';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { CloudWindows } from './CloudWindows';
@@ -14,10 +14,16 @@ import { PairingWindow } from './PairingWindow';
 const linksInWords = ({ asleep, linksUp }: MacView): string =>
   asleep ? 'Asleep' : linksUp.map((route) => ROUTE_NAMES[route]).join(' and ') || 'No link';
 
+function takeFiles(event: DragEvent): void {
+  if (!event.dataTransfer.types.includes('Files')) return;
+  event.preventDefault();
+  if (event.type === 'drop') void dropOnMac(Array.from(event.dataTransfer.files));
+}
+
 export function MacPanel({ mac, mail }: DeskState): ReactElement {
   const refusal = useDesk((desk) => desk.refusal);
   return (
-    <section className="mac" aria-label="Mac">
+    <section className="mac" aria-label="Mac" onDragOver={takeFiles} onDrop={takeFiles}>
       <div className="row wrap menu-bar">
         <Icon name="laptop-mac" />
         <h2>{mac.name}</h2>

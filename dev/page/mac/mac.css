@@ -34,10 +34,12 @@
   display: grid;
   flex: 1;
   grid-template-columns: 1fr 1fr;
-  grid-auto-rows: minmax(min-content, auto);
+  grid-template-rows: repeat(2, minmax(min-content, auto)) min-content;
+  grid-auto-rows: min-content;
   gap: 12px;
   padding: 12px;
   overflow: auto;
+  scrollbar-width: thin;
   transition: opacity 0.3s;
 }
 
@@ -92,7 +94,6 @@
   flex: 1;
   align-items: center;
   justify-content: center;
-  min-height: 240px;
   text-align: center;
 }
 
@@ -108,9 +109,8 @@
 
 .digits {
   color: var(--onSurface);
-  font:
-    600 20px system-ui,
-    sans-serif;
+  font-size: 20px;
+  font-weight: 600;
   letter-spacing: 1px;
   user-select: all;
 }

@@ -98,6 +98,8 @@ export function phoneOn(page: Page) {
       await phone.flipAndGoBack();
       await expect(phone.switch('Auto-copy')).toBeChecked();
     },
+    /** Timers of one document fire in order, so after this one Auto-copy has done whatever it was going to. */
+    outwaitAutoCopy: () => screen.locator('body').evaluate(() => new Promise((resolve) => setTimeout(resolve, 1000))),
 
     /** Gives the display this size, with square corners, and moves it clear of the panels. */
     async resize(width: number, height: number) {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import WebSocket from 'ws';
+import { Receiver } from 'ws';
 
 /** Stands at the server's door. It counts connections, and keeps all that they bring, with WebSocket frames unmasked. */
 export async function tapServer(serverUrl: string) {
@@ -25,7 +25,7 @@ export async function tapServer(serverUrl: string) {
       if (frames) return frames.write(Buffer.from(bytes));
       seen.http.push(String(bytes));
       if (!/^upgrade: websocket/im.test(String(bytes))) return;
-      frames = new WebSocket.Receiver({ isServer: true }).on('message', (data) => seen.relay.push(String(data)));
+      frames = new Receiver({ isServer: true }).on('message', (data) => seen.relay.push(String(data)));
       seen.openRelaySockets++;
       client.on('close', () => seen.openRelaySockets--);
     });
