@@ -1,7 +1,6 @@
 import type { Clipboard, ClipContent } from '@hitherly/core';
-import { createClipboardStandIn, type ClipboardStandIn } from '../device/clipboard';
-import { systemClock } from '../device/clock';
-import type { CopyWatcherStandIn } from '../device/copyWatcher';
+import type { ClipboardStandIn } from '../device/clipboard';
+import type { PhoneStandIns } from '../device/standIns';
 import { holdFiles } from './sources';
 
 export interface BrowserClipboard extends Clipboard, Pick<ClipboardStandIn, 'content' | 'text'> {
@@ -11,16 +10,8 @@ export interface BrowserClipboard extends Clipboard, Pick<ClipboardStandIn, 'con
 }
 
 /** The phone's own clipboard. The computer's real one is never read or written. */
-export function createBrowserClipboard(watcher: CopyWatcherStandIn): BrowserClipboard {
-  const clipboard = createClipboardStandIn(systemClock);
+export function createBrowserClipboard({ clipboard, copy }: PhoneStandIns): BrowserClipboard {
   let copiedFiles: File[] = [];
-  clipboard.onWrite(watcher.reportClipboardOverlay);
-
-  function copy(content: ClipContent): void {
-    clipboard.put(content);
-    watcher.reportCopy();
-    watcher.reportClipboardOverlay();
-  }
 
   // The core releases a file once it has sent it, so each read needs a copy of its own.
   const withOwnCopies = async (content: ClipContent): Promise<ClipContent> =>

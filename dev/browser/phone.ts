@@ -1,10 +1,8 @@
 import { startHitherly, type Hitherly } from '@hitherly/core';
 import { systemClock } from '../device/clock';
-import { createCopyWatcherStandIn } from '../device/copyWatcher';
-import { createInboxStandIn } from '../device/inbox';
-import { createPresenceStandIn, type PresenceStandIn } from '../device/presence';
-import { createPushStandIn } from '../device/push';
-import { createShadeStandIn, type ShadeStandIn } from '../device/shade';
+import type { PresenceStandIn } from '../device/presence';
+import type { ShadeStandIn } from '../device/shade';
+import { createPhoneStandIns } from '../device/standIns';
 import type { Wiring } from '../launcher/contract';
 import { APPS } from './apps';
 import { createBrowserClipboard, type BrowserClipboard } from './clipboard';
@@ -33,11 +31,9 @@ export interface BrowserPhone {
 export async function bootPhone(): Promise<BrowserPhone> {
   const wiring = (await (await fetch('/desk/wiring')).json()) as Wiring;
   const system = createSystem();
-  const copyWatcher = createCopyWatcherStandIn();
-  const clipboard = createBrowserClipboard(copyWatcher);
-  const inbox = createInboxStandIn(systemClock);
-  const presence = createPresenceStandIn();
-  const shade = createShadeStandIn(Object.values(APPS));
+  const standIns = createPhoneStandIns(systemClock, Object.values(APPS));
+  const { copyWatcher, inbox, presence, shade } = standIns;
+  const clipboard = createBrowserClipboard(standIns);
   const downloads = await openDownloads();
 
   function bindServices({ accessibility, notificationAccess }: SystemSettings): void {
@@ -50,8 +46,8 @@ export async function bootPhone(): Promise<BrowserPhone> {
   copyWatcher.running.subscribe((accessibility) => system.settings.setState({ accessibility }));
 
   const core = await startHitherly({
+    ...standIns,
     deviceName: 'Browser phone',
-    packageName: 'app.hitherly',
     clock: systemClock,
     log: console.info,
     crypto: browserCrypto,
@@ -59,15 +55,10 @@ export async function bootPhone(): Promise<BrowserPhone> {
     storage: browserStorage,
     screenOn: select(system.display, ({ on }) => on),
     inFront: select(system.display, ({ on, stack }) => on && stack.length === 0),
-    presence,
     ...createConnectivity(system.settings, wiring),
-    push: createPushStandIn(),
     clipboard,
-    inbox,
-    copyWatcher,
     sources: browserSources,
     downloads,
-    shade,
   });
 
   return {

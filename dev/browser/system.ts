@@ -16,7 +16,7 @@ export interface SystemSettings {
   refused: readonly Grant[];
 }
 
-export type OverApp = SystemScreen | 'settings' | 'launcher';
+type OverApp = SystemScreen | 'settings' | 'launcher';
 
 export interface Display {
   on: boolean;
