@@ -7,6 +7,7 @@ import { lazy } from 'react';
 import { platform } from './lib/platform';
 import { shell } from './lib/shell';
 import { untilItWorks } from './lib/untilItWorks';
+import power from './modules/power';
 
 const start: () => Promise<Hitherly> = untilItWorks(() => startHitherly(platform));
 
@@ -21,7 +22,10 @@ function startWithoutScreen(): void {
 startWithoutScreen();
 platform.inbox.onItem(startWithoutScreen);
 
-// Loading the screens starts Reanimated's frame loop, which stops only when a screen is left. With none it never would.
+// quick-crypto loads react-native-worklets, whose frame loop would run all day.
+power.pauseFrameLoop();
+
+// A start with no screen does not wait for the screens' code.
 const App = lazy(async () => ({ default: (await import('./App')).App }));
 
 void preventAutoHideAsync();

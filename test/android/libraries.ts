@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './project';
 import { publicDeclarationsIn } from './symbols';
@@ -20,9 +21,9 @@ const PACKAGES_OF = {
 export const isOnClasspath = (name: string, linked: string[]) =>
   [ON_EVERY_CLASSPATH, ...linked.flatMap((library) => PACKAGES_OF[library] ?? [])].some((one) => one.test(name));
 
-/** Whether the Kotlin that npm installs with Expo or React Native declares a name, and in public. */
+/** Whether the source that npm installs with Expo or React Native declares a name, and in public. */
 export function isInstalled(name: string) {
   const library = name.startsWith('expo.') ? 'expo-modules-core/android' : 'react-native/ReactAndroid';
   const folder = join(ROOT, 'node_modules', library, 'src/main/java', ...name.split('.').slice(0, -1));
-  return publicDeclarationsIn(folder).includes(name);
+  return existsSync(join(folder, `${name.split('.').at(-1)}.java`)) || publicDeclarationsIn(folder).includes(name);
 }
