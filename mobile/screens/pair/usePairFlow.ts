@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useHitherly } from '@/hooks/useHitherly';
 import { useShell } from '@/hooks/useShell';
 
-export interface Scanned {
+interface Scanned {
   code: string;
   macName: string;
 }
