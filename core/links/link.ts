@@ -19,7 +19,8 @@ export interface LinkPolicy {
   /** Whether another link can carry on while this one rests from flapping. */
   mayRest?(): boolean;
   onUp?(): void;
-  onFailure?(): void;
+  /** A try has failed, or the link has gone quiet. */
+  onTrouble?(): void;
 }
 
 /** Keeps one route connected: it dials, backs off, and says why it is down. */
@@ -114,6 +115,7 @@ export class Link {
     if (state === 'closed') this.noteFailure(closeReason);
     else if (state === 'quiet') this.lastFailure = 'quiet';
     else if (state === 'vacant') this.lastFailure = 'no_answer';
+    if (state === 'quiet') this.policy.onTrouble?.();
     if (state === 'up' || state === 'vacant') this.upSince ??= this.now;
     if (state === 'up') {
       this.unanswered = 0;
@@ -133,6 +135,6 @@ export class Link {
     this.unanswered = reason === 'no_answer' ? this.unanswered + 1 : 0;
     this.dialAt = this.now + this.policy.retryMs(this.failures++);
     this.alarm.ringBy(this.dialAt);
-    this.policy.onFailure?.();
+    this.policy.onTrouble?.();
   }
 }

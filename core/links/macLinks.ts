@@ -35,7 +35,7 @@ export class MacLinks {
     context: SessionContext,
   ) {
     const link = (policy: LinkPolicy): Link => new Link(context, router, policy, () => this.review());
-    this.finder = new MacFinder(platform.lan, platform.clock, mac.id, mac.lanAddress, () => this.hurry('wifi'));
+    this.finder = new MacFinder(platform.lan, platform.clock, mac.id, mac.lanAddress, () => this.tryNewAddress());
     this.links = { wifi: link(this.wifi()), bluetooth: link(this.bluetooth()), cloud: link(this.cloud()) };
     this.subscriptions = [
       router.wanted.listen(() => this.hurry('wifi', 'bluetooth')),
@@ -57,9 +57,10 @@ export class MacLinks {
     this.review();
   }
 
+  /** A quiet link is not worth waiting for once the Mac is heard of elsewhere. */
   tryNewAddress(): void {
-    if (this.router.isUp('wifi')) return;
-    this.router.sessions.get('wifi')?.close('unreachable');
+    const wifi = this.router.sessions.get('wifi');
+    if (wifi?.state === 'quiet') wifi.close('quiet');
     this.hurry('wifi');
   }
 
@@ -110,7 +111,7 @@ export class MacLinks {
         this.finder.stop();
         if (address) this.mac.onFoundAt(address);
       },
-      onFailure: () => this.finder.search(),
+      onTrouble: () => this.finder.search(),
     };
   }
 
