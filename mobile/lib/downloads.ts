@@ -1,13 +1,10 @@
 import type { Downloads } from '@hitherly/core';
-import { shareAsync } from 'expo-sharing';
 import Files from '../modules/files';
 import { publishUnderFreeName, type Publisher } from './files/publish';
 import { readable } from './files/readable';
 
 /** MediaStore is the only record of the drafts: each is a pending entry named after its id. */
 const DRAFT_PREFIX = 'hitherly-draft-';
-/** Android's installer closes without a word when the app that opened it may not install others. */
-const APP_PACKAGE = 'application/vnd.android.package-archive';
 
 const findDraft = (draftId: string): Promise<string | null> => Files.findDownload(DRAFT_PREFIX + draftId, true);
 
@@ -50,13 +47,3 @@ export const downloads: Downloads = {
     return { uri, name: await publishUnderFreeName(publisherOf(uri), name) };
   },
 };
-
-/** Opens a received file, or offers the share sheet when no app opens it. Returns false when it is gone. */
-export async function openFile(uri: string, sentType: string): Promise<boolean> {
-  const file = await Files.locate(uri);
-  if (!file) return false;
-  const mimeType = file.mimeType ?? sentType;
-  const opened = mimeType !== APP_PACKAGE && (await Files.view(uri, mimeType));
-  if (!opened) await shareAsync(file.fileUri, { mimeType });
-  return true;
-}

@@ -1,6 +1,7 @@
 import type { InstalledApp, PostedNotification, Shade, ShadeEvent } from '@hitherly/core';
 import { createStore } from 'zustand/vanilla';
 import native from '../modules/notification-listener';
+import { crypto } from './crypto';
 import { inFront } from './inFront';
 
 const access = createStore<boolean>(() => native.hasAccess());
@@ -22,7 +23,7 @@ export const shade: Shade = {
     native.rebind();
     return () => subscription.remove();
   },
-  reply: (key, text) => native.reply(key, text),
+  reply: (key, text) => native.reply(crypto.toBytes(key, 'utf8'), crypto.toBytes(text, 'utf8')),
   installedApps: async () => JSON.parse(await native.installedApps()) as InstalledApp[],
   appIcon: (packageName) => native.appIcon(packageName),
 };

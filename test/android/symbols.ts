@@ -39,7 +39,7 @@ export function unknownTypesIn(code: string, declaredInPackage: string[]) {
 /** The functions and values of our other modules that a file uses without importing them. */
 export function unimportedIn(code: string, declaredElsewhere: string[]) {
   // Outside a module's own class, `context` is a parameter or a member.
-  const isOurs = (name: string) => name !== 'context' || (code.includes(': Module()') && !code.includes('val context'));
+  const isOurs = (name: string) => name !== 'context' || code.includes(': Module()');
   const isUsed = (name: string) => isOurs(name) && new RegExp(`\\b${name}\\b`).test(code);
   return declaredElsewhere.filter((name) => isUsed(name.split('.').at(-1)) && !importsIn(code).includes(name));
 }

@@ -12,9 +12,9 @@ it('reports the name that MediaStore gave', async () => {
 });
 
 it('counts on from where MediaStore gave up', async () => {
-  expect(await publishUnderFreeName(crowded('a.pdf'), 'a.pdf')).toBe('a (33).pdf');
-  expect(await publishUnderFreeName(crowded('a.pdf', ['a (33).pdf', 'a (34).pdf']), 'a.pdf')).toBe('a (35).pdf');
-  expect(await publishUnderFreeName(crowded('README'), 'README')).toBe('README (33)');
+  expect(await publishUnderFreeName(crowded('a.pdf'), 'a.pdf')).toBe('a (32).pdf');
+  expect(await publishUnderFreeName(crowded('a.pdf', ['a (32).pdf', 'a (33).pdf']), 'a.pdf')).toBe('a (34).pdf');
+  expect(await publishUnderFreeName(crowded('README'), 'README')).toBe('README (32)');
 });
 
 it('gives up when MediaStore takes no name at all', async () => {

@@ -1,7 +1,7 @@
 import { numberedName } from '@hitherly/core/delivery/files/fileName';
 
-/** MediaStore tries a name and then 32 numbered forms of it. */
-const FIRST_UNTRIED = 33;
+/** MediaStore tries a name and then 31 numbered forms of it. */
+const FIRST_UNTRIED = 32;
 const MOST_REFUSALS = 3;
 
 export interface Publisher {
