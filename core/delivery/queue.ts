@@ -59,9 +59,10 @@ export class Queue {
     this.expire();
   }
 
-  get size(): number {
-    return this.entries.size;
-  }
+  readonly hasOutgoing = (): boolean => {
+    for (const { transfer } of this.entries.values()) if (transfer.direction === 'out') return true;
+    return false;
+  };
 
   /** Oldest first. */
   all(): Entry<Cargo>[] {

@@ -45,7 +45,7 @@ export class PhoneLinks {
         ids: delivery.ids,
         sealer: new Sealer(platform.crypto, sharedKey),
         greeting,
-        hasItems: () => delivery.queue.size > 0,
+        hasItems: delivery.queue.hasOutgoing,
         isNews: () => false,
         onGreeted: () => undefined,
         onMessage: (message, session) => void delivery.receiver.receive(message, session),

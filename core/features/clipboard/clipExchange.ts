@@ -77,7 +77,7 @@ export class ClipExchange {
     };
   }
 
-  private async apply({ id, route, body }: Incoming<'clip'>): Promise<Ack> {
+  private async apply({ id, route, body, afterAck }: Incoming<'clip'>): Promise<Ack> {
     const { queue } = this.delivery;
     const fields = { ...this.describe(body), id, route, direction: 'in' } as const;
     const tooLarge = (error: string): Ack => {
@@ -92,7 +92,8 @@ export class ClipExchange {
     this.noteHandled(hash);
     this.writing.emit();
     if (!(await this.clipboard.write(body.text, body.sensitive ?? false))) return tooLarge(REASONS.clipboardRefused);
-    queue.note(fields, { state: 'done' });
+    // History waits, so that the record of this id is the very next write.
+    afterAck(() => queue.note(fields, { state: 'done' }));
     return OK;
   }
 }

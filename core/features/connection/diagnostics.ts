@@ -29,7 +29,7 @@ export function recordDiagnostics(context: FeatureContext, connection: Watchable
       ...ROUTES.map((route) => `${ROUTE_NAMES[route]}: ${describe(links[route])}`),
       `Local network: ${localId !== null}, internet: ${internet}, Bluetooth radio: ${ble.radio.getState()}`,
       `Prefer Wi-Fi: ${preferWifi}, cloud sync: ${cloudEnabled}`,
-      `Unfinished transfers: ${context.queue.size}`,
+      `Unfinished transfers: ${context.queue.all().length}`,
       '',
       ...changes,
     ].join('\n');

@@ -47,7 +47,7 @@ export function startConnection(
       screenOn,
       ids,
       sealer: new Sealer(crypto, sharedKey),
-      hasItems: () => queue.size > 0,
+      hasItems: queue.hasOutgoing,
       greeting: () => ({ features: ['binary'] }),
       isNews: ({ lan, name }) =>
         Boolean((lan && lan !== lanAddress()) || (name && name !== pairing.current.getState()?.peerName)),
