@@ -10,7 +10,10 @@ export const groupedCode = (code: string): string => `${code.slice(0, 3)} ${code
 
 export const dateInWords = (time: number): string => dayjs(time).format('D MMM YYYY');
 
-export const clockTime = (time: number): string => dayjs(time).format('HH:mm');
+// dayjs would not know whether the user's region counts 12 hours or 24.
+const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
+export const clockTime = (time: number): string => CLOCK.format(time);
 
 export function dayInWords(time: number, today: number): string {
   const day = dayjs(time);

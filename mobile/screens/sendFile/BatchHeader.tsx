@@ -2,15 +2,14 @@ import { isUnfinished, type Transfer } from '@hitherly/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useCurrentLink } from '@/hooks/useCurrentLink';
 import { useHitherly, useMacName } from '@/hooks/useHitherly';
-import { useShell } from '@/hooks/useShell';
 import { batchInWords, isSlowOverBluetooth } from './batch';
+import { WifiHint } from './WifiHint';
 
 export function BatchHeader({ transfers, toCome }: { transfers: readonly Transfer[]; toCome: number }): ReactElement {
-  const shell = useShell();
   const macName = useMacName();
   const { online } = useCurrentLink();
   const slow = useStore(useHitherly().history.progress, (progress) => isSlowOverBluetooth(transfers, progress));
@@ -28,15 +27,7 @@ export function BatchHeader({ transfers, toCome }: { transfers: readonly Transfe
           {toCome > 0 || transfers.some(isUnfinished) ? meanwhile : `Sent files are in Downloads on ${macName}.`}
         </Text>
       </View>
-      {slow && (
-        <Banner
-          tone="accent"
-          icon="speed"
-          title="Wi-Fi would be much faster"
-          body="Join the Mac’s Wi-Fi, or connect the Mac to this phone’s hotspot. Sending moves over by itself."
-          actions={{ 'Open Wi-Fi settings': () => shell.openSystemScreen('wifi') }}
-        />
-      )}
+      {slow && <WifiHint />}
     </View>
   );
 }

@@ -28,8 +28,12 @@ describe('a batch of files', () => {
     expect(isSlowOverBluetooth([moving, waiting], progress)).toBe(true);
   });
 
-  it('suggests nothing on another route, or before the speed is known', () => {
+  it('suggests nothing on another route', () => {
     expect(isSlowOverBluetooth([{ ...moving, route: 'cloud' }, waiting], progress)).toBe(false);
-    expect(isSlowOverBluetooth([moving, waiting], {})).toBe(false);
+  });
+
+  it('goes by the usual speed until one is known', () => {
+    expect(isSlowOverBluetooth([moving], {})).toBe(false);
+    expect(isSlowOverBluetooth([moving, waiting], {})).toBe(true);
   });
 });

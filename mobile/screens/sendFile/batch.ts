@@ -2,6 +2,8 @@ import { isUnfinished, type Progress, type Transfer, type TransferState } from '
 import { counted } from '../../components/words';
 
 const LONG_WAIT_SECONDS = 120;
+/** For small files, which are over before their speed is known. */
+const USUAL_BYTES_PER_SECOND = 20_000;
 
 export function batchInWords(transfers: readonly Transfer[], toCome: number): string {
   const total = transfers.length + toCome;
@@ -19,10 +21,10 @@ export function isSlowOverBluetooth(
   progress: Readonly<Record<string, Progress>>,
 ): boolean {
   let bytesLeft = 0;
-  let speed = 0;
+  let speed: number | null = null;
   for (const { id, state, route, sizeBytes } of transfers.filter(isUnfinished)) {
     bytesLeft += sizeBytes - (progress[id]?.doneBytes ?? 0);
-    if (state === 'sending' && route === 'bluetooth') speed += progress[id]?.bytesPerSecond ?? 0;
+    if (state === 'sending' && route === 'bluetooth') speed = (speed ?? 0) + (progress[id]?.bytesPerSecond ?? 0);
   }
-  return speed > 0 && bytesLeft / speed >= LONG_WAIT_SECONDS;
+  return speed !== null && bytesLeft / (speed || USUAL_BYTES_PER_SECOND) >= LONG_WAIT_SECONDS;
 }
