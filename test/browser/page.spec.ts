@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import { expect, test } from './fixtures';
+import { phoneOn } from './support/phone';
 
 test('the guide leads a newcomer through pairing and a clip each way', async ({ page, phone, mac }) => {
   const guide = page.getByLabel('What to try next');
@@ -51,4 +52,20 @@ test('the phone’s document works alone, in one tab at a time', async ({ page, 
 
   await page.close();
   await expect(alone.getByRole('button', { name: 'Pair with Mac' })).toBeVisible();
+});
+
+test('a fresh install in another browser pairs with the Mac that the first one left paired', async ({
+  browser,
+  desk,
+  phone,
+  mac,
+}) => {
+  await phone.pair();
+  const elsewhere = await browser.newPage();
+  await elsewhere.goto(desk.url);
+  const second = phoneOn(elsewhere);
+  await second.pair();
+  await second.sendClip('from the second');
+  await expect(mac.clipboard).toHaveText('from the second');
+  await elsewhere.close();
 });

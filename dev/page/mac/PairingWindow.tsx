@@ -1,3 +1,4 @@
+import type { PairingState } from '@hitherly/core';
 import { use, useSyncExternalStore, type ReactElement } from 'react';
 import type { CodeKind, MacView } from '../../launcher/contract';
 import { tellMac } from '../desk';
@@ -14,17 +15,16 @@ const CODES: Record<CodeKind, string> = {
 
 const neverChanges = () => (): void => {};
 
-/** In another browser the phone is a fresh install, and needs a code although the Mac has a pairing. */
-function usePhoneNeedsCode(): boolean {
+/** Undefined while the phone boots. */
+function usePhoneStep(): PairingState['step'] | undefined {
   const pairing = use(PhoneContext)?.core.pairing.state;
-  return (
-    useSyncExternalStore(pairing?.subscribe ?? neverChanges, () => pairing?.getState().step ?? 'paired') !== 'paired'
-  );
+  return useSyncExternalStore(pairing?.subscribe ?? neverChanges, () => pairing?.getState().step);
 }
 
 export function PairingWindow({ phoneName, checkCode, code, address }: MacView): ReactElement {
-  const phoneNeedsCode = usePhoneNeedsCode();
-  const digits = checkCode && (
+  // In another browser the phone is a fresh install, and needs a code although the Mac has a pairing.
+  const phoneStep = usePhoneStep() ?? 'paired';
+  const digits = checkCode && phoneStep !== 'unpaired' && (
     <p className="hint">
       Check code{' '}
       <output className="digits" aria-label="Check code">
@@ -35,7 +35,7 @@ export function PairingWindow({ phoneName, checkCode, code, address }: MacView):
 
   return (
     <Card title="Pairing">
-      {phoneName === null || phoneNeedsCode ? (
+      {phoneName === null || phoneStep !== 'paired' ? (
         <div className="stack centred">
           <img className="qr" src={`/desk/code.png?${code.serial}`} alt={CODES[code.kind]} />
           {digits}
