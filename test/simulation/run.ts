@@ -66,6 +66,7 @@ async function calmDown(story: Story): Promise<void> {
   story.insist(!phone.system.presence.state.getState().awake, 'the wake lock is still held');
   // Long enough for a file that its sender gave up on to be deleted, even if it began under a clock set ahead.
   if (story.breaches.length === 0) await clock.advance(5 * DAY);
+  story.insist(phone.disk.drafts.size + mac.disk.drafts.size === 0, 'an unfinished file was left');
 }
 
 /** Days of random use under random faults. The same seed gives the same run. */

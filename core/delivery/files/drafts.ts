@@ -1,4 +1,5 @@
 import { OK, type Ack } from '../../protocol/messages';
+import { HOUR } from '../../util/time';
 import { Turns } from '../../util/turns';
 import { carries, type DownloadCargo, type Entry } from '../entry';
 import type { DeliveryParts } from '../parts';
@@ -90,7 +91,10 @@ export class Drafts {
   }
 
   private delete(draftId: string): Promise<void> {
-    const { downloads, log } = this.parts.platform;
-    return downloads.discardDraft(draftId).catch(() => log('could not delete a draft'));
+    const { downloads, clock, log } = this.parts.platform;
+    return downloads.discardDraft(draftId).catch(() => {
+      log('could not delete a draft');
+      clock.after(HOUR, () => void this.delete(draftId));
+    });
   }
 }
