@@ -1,8 +1,9 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import app from './app.json';
 import palette from './constants/palette.json';
 
 /** 1.2.3 becomes 1002003, so a later version always has the higher code. */
-function versionCodeOf(version = ''): number {
+function versionCodeOf(version: string): number {
   if (!/^\d{1,3}(\.\d{1,3}){2}$/.test(version)) throw new Error(`The version must look like 1.2.3, not "${version}".`);
   return version.split('.').reduce((code, part) => code * 1000 + Number(part), 0);
 }
@@ -13,7 +14,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   primaryColor: palette.light.primary,
   android: {
     ...config.android,
-    versionCode: versionCodeOf(config.version),
+    versionCode: versionCodeOf(app.expo.version),
     adaptiveIcon: { ...config.android?.adaptiveIcon, backgroundColor: palette.seed },
   },
   plugins: [

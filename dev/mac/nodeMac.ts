@@ -1,6 +1,5 @@
 import type { Clock } from '@hitherly/core';
 import { Turns } from '@hitherly/core/util/turns';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { systemClock } from '../device/clock';
 import { deviceAt, downloadsFolderOf, type HomeOptions } from '../node/home';
 import { attachWebSocket } from '../node/webSocket';

@@ -26,9 +26,11 @@ async function setUp(seed: number): Promise<Story> {
 }
 
 function act(story: Story): void {
-  const [name, use] = story.dice.weighted(USES);
+  const [name, perform] = story.dice.weighted(USES);
   story.tell(name);
-  Promise.resolve(use(story)).catch((error) => story.insist(error instanceof Refusal, `${name} threw ${error.stack}`));
+  Promise.resolve(perform(story)).catch((error) =>
+    story.insist(error instanceof Refusal, `${name} threw ${error.stack}`),
+  );
 }
 
 async function live(story: Story): Promise<void> {
