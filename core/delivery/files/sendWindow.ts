@@ -5,7 +5,7 @@ import { RateMeter, type Reading } from './rateMeter';
 
 const MAX_BYTES = 4 * MB;
 
-// A chunk goes early by a timer's tick and a share of the delay, or by a multiple of the jitter if that is more.
+// A chunk goes early by a timer's tick, a share of the delay, and a multiple of any jitter beyond that tick.
 const TICK_MS = 1;
 const DELAY_SHARE = 0.03;
 const JITTERS = 1.5;
@@ -16,7 +16,7 @@ const CYCLE_ROUNDS = 8;
 const DRAINING_ROUND = 1;
 const PROBING_ROUND = 5;
 /** How much of the delay beyond the bare round trip a draining round takes for a queue of our own making. */
-const DRAINED_SHARE = 0.25;
+const DRAINED_SHARE = 0.5;
 
 /** One chunk's place, first in line and then in flight. */
 export interface Slot {
@@ -99,9 +99,10 @@ export class SendWindow {
     const { bytesPerMs, delayMs, jitterMs, steadyRounds } = this.meter;
     const round = steadyRounds % CYCLE_ROUNDS;
     const pace = bytesPerMs * (steadyRounds === 0 ? SEARCHING_GAIN : round === PROBING_ROUND ? PROBING_GAIN : 1);
-    const leadMs = Math.max(TICK_MS + DELAY_SHARE * delayMs, JITTERS * jitterMs);
+    const slackMs = JITTERS * Math.max(0, jitterMs - TICK_MS);
+    const leadMs = TICK_MS + DELAY_SHARE * delayMs + slackMs;
     const drainMs = DRAINED_SHARE * Math.max(0, delayMs - this.roundTripMs());
-    const horizonMs = delayMs + (round === DRAINING_ROUND ? jitterMs - drainMs : leadMs);
+    const horizonMs = delayMs + (round === DRAINING_ROUND ? slackMs / 2 - drainMs : leadMs);
     if (pace === 0 || total > Math.min(MAX_BYTES, pace * horizonMs + 2 * CHUNK_BYTES)) return Infinity;
 
     // The last ack shows when the link was free for the chunks after it.
