@@ -26,8 +26,8 @@ export async function startHitherly(platform: Platform): Promise<Hitherly> {
   const pairing = await startPairing(platform, delivery);
   const context: FeatureContext = { ...delivery, platform, settings, pairing: pairing.state };
 
+  const clipboard = await startClipboard(context);
   const mirroring = await startMirroring(context);
-  const clipboard = startClipboard(context);
   const autoCopy = startAutoCopy(context, clipboard.sendAutomatically, clipboard.onWriting);
   startWakeLock(context);
   startTransferNotices(context);

@@ -71,7 +71,7 @@ export async function startMac(platform: MacPlatform): Promise<RunningMac> {
     links.switchKey(phone && crypto.toBytes(phone.sharedKey, 'base64'));
   }
 
-  const clips = new ClipExchange(delivery, platform, {
+  const clips = await ClipExchange.open(delivery, platform, {
     async write(text, sensitive) {
       await platform.onClip?.(text, sensitive);
       state.setState({ clipboard: text });

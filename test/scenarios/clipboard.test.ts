@@ -158,6 +158,24 @@ describe('clips from the Mac', () => {
     expect(JSON.stringify(await phone.transfers())).not.toContain('hunter2');
   });
 
+  it('knows a password that comes back without its mark, also after a restart', async () => {
+    const { phone, mac, ended } = await World.paired();
+    await ended(await phone.sendClip('hunter2', true));
+    await phone.restart();
+    await ended(await mac.sendClip('hunter2'));
+    expect(phone.system.clipboard.content.getState()).toMatchObject({ text: 'hunter2', sensitive: true });
+    expect(JSON.stringify(await phone.transfers())).not.toContain('hunter2');
+  });
+
+  it('expects no echo from a new pairing', async () => {
+    const { phone, mac, clock, pair, ended } = await World.paired();
+    await ended(await phone.sendClip('X'));
+    await clock.finish(phone.app.pairing.unpair());
+    await pair();
+    await ended(await mac.sendClip('X'));
+    expect(phone.clips).toEqual(['X']);
+  });
+
   it('ignores a replayed clip, also after a restart and with History cleared', async () => {
     const { phone, askPhone, clock } = await World.paired();
     const clip = { id: '../odd id\0', type: 'clip', body: { text: 'abc' } };

@@ -11,10 +11,13 @@ import { OK, refused, type Ack, type Body } from '../../protocol/messages';
 import { Refusal } from '../../refusal';
 import { Signal } from '../../util/signal';
 import { firstCharacters } from '../../util/text';
+import { KnownPasswords } from './knownPasswords';
 
 const PREVIEW_LENGTH = 80;
 /** Longer than Auto-copy takes from a copy to reading it. */
 const READER_DELAY_MS = 1500;
+/** Longer than a clip stays fresh enough for Auto-copy to read it. */
+const FRESH_MS = 5000;
 
 type Clip = Body<'clip'>;
 
@@ -22,31 +25,42 @@ type Clip = Body<'clip'>;
 export class ClipExchange {
   /** An arrival is about to be put on the clipboard. */
   readonly writing = new Signal();
-  /** The clip that both clipboards were last known to hold. */
-  private shared: { hash: string; direction: Transfer['direction'] } | null = null;
+  /** The last clip sent, until another arrives. */
+  private echo: { hash: string; pairingId: string | null } | null = null;
   /** The last clip that arrived or that the user sent. */
-  private handled = { hash: '', at: -Infinity };
+  private handled = { hash: '', until: -Infinity };
   private lastSentId: string | null = null;
 
-  constructor(
+  private constructor(
     private readonly delivery: Delivery,
     private readonly platform: Pick<Platform, 'crypto' | 'clock'>,
     private readonly clipboard: Pick<Clipboard, 'write'>,
+    private readonly passwords: KnownPasswords,
   ) {
     delivery.receiver.handle('clip', (incoming) => delivery.ledger.once(incoming.id, () => this.apply(incoming)));
     delivery.queue.changed.listen((entry) => {
       const { id, kind, state } = entry.transfer;
       if (kind !== 'clipboard' || state !== 'sending' || id === this.lastSentId || !carries('message')(entry)) return;
       this.lastSentId = id;
-      this.shared = { hash: sha256Hex(platform.crypto, (entry.cargo.body as Clip).text), direction: 'out' };
+      this.echo = { hash: sha256Hex(platform.crypto, (entry.cargo.body as Clip).text), pairingId: entry.pairingId };
     });
+  }
+
+  static async open(
+    delivery: Delivery,
+    platform: Pick<Platform, 'crypto' | 'clock'>,
+    clipboard: Pick<Clipboard, 'write'>,
+  ): Promise<ClipExchange> {
+    return new ClipExchange(delivery, platform, clipboard, await KnownPasswords.open(delivery.records));
   }
 
   async send({ text, sensitive }: Clip, options: { id?: string; replaceable?: boolean } = {}): Promise<Transfer> {
     const body = sensitive ? { text, sensitive } : { text };
     const shownAs = text.length <= MAX_CLIP_BYTES && this.describe(body);
     if (!shownAs || shownAs.sizeBytes > MAX_CLIP_BYTES) throw new Refusal('too_large', REASONS.clipTooLarge);
-    if (!options.replaceable) this.noteHandled(sha256Hex(this.platform.crypto, text));
+    const hash = sha256Hex(this.platform.crypto, text);
+    if (sensitive) this.passwords.add(hash);
+    if (!options.replaceable) this.noteHandled(hash, READER_DELAY_MS);
     return this.delivery.outbox.send({
       type: 'clip',
       body,
@@ -59,14 +73,12 @@ export class ClipExchange {
 
   /** Whether Auto-copy has read the peer's own clip, or one that a quick tap has sent already. */
   isOldNews(text: string): boolean {
-    const hash = sha256Hex(this.platform.crypto, text);
-    if (hash === this.handled.hash && this.platform.clock.elapsed() - this.handled.at < READER_DELAY_MS) return true;
-    const nothingSince = this.shared?.direction === 'in' && this.delivery.outbox.pending(CLIP_LANE).length === 0;
-    return nothingSince && this.shared?.hash === hash;
+    const { clock, crypto } = this.platform;
+    return clock.elapsed() < this.handled.until && sha256Hex(crypto, text) === this.handled.hash;
   }
 
-  private noteHandled(hash: string): void {
-    this.handled = { hash, at: this.platform.clock.elapsed() };
+  private noteHandled(hash: string, forMs: number): void {
+    this.handled = { hash, until: this.platform.clock.elapsed() + forMs };
   }
 
   private describe({ text, sensitive }: Clip): Pick<Transfer, 'kind' | 'sizeBytes' | 'textPreview'> {
@@ -79,19 +91,21 @@ export class ClipExchange {
 
   private async apply({ id, route, body, afterAck }: Incoming<'clip'>): Promise<Ack> {
     const { queue } = this.delivery;
-    const fields = { ...this.describe(body), id, route, direction: 'in' } as const;
+    const { text } = body;
+    const hash = sha256Hex(this.platform.crypto, text);
+    const sensitive = body.sensitive || this.passwords.has(hash);
+    const fields = { ...this.describe({ text, sensitive }), id, route, direction: 'in' } as const;
     const tooLarge = (error: string): Ack => {
       queue.note(fields, { state: 'failed', error });
       return refused('too_large');
     };
     if (fields.sizeBytes > MAX_CLIP_BYTES) return tooLarge(REASONS.clipTooLarge);
 
-    const hash = sha256Hex(this.platform.crypto, body.text);
-    if (this.shared?.direction === 'out' && this.shared.hash === hash) return OK;
-    this.shared = { hash, direction: 'in' };
-    this.noteHandled(hash);
+    if (this.echo?.hash === hash && this.echo.pairingId === queue.pairingId) return OK;
+    this.echo = null;
+    this.noteHandled(hash, FRESH_MS);
     this.writing.emit();
-    if (!(await this.clipboard.write(body.text, body.sensitive ?? false))) return tooLarge(REASONS.clipboardRefused);
+    if (!(await this.clipboard.write(text, sensitive))) return tooLarge(REASONS.clipboardRefused);
     // History waits, so that the record of this id is the very next write.
     afterAck(() => queue.note(fields, { state: 'done' }));
     return OK;

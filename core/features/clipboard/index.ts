@@ -13,9 +13,9 @@ export interface ClipboardFeature {
   onWriting(listener: () => void): Stop;
 }
 
-export function startClipboard(context: FeatureContext): ClipboardFeature {
+export async function startClipboard(context: FeatureContext): Promise<ClipboardFeature> {
   const { platform, pairing, queue, fileSender, ids } = context;
-  const exchange = new ClipExchange(context, platform, platform.clipboard);
+  const exchange = await ClipExchange.open(context, platform, platform.clipboard);
 
   return {
     async send(content, idAt = () => ids.next()) {
