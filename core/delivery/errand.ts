@@ -2,6 +2,7 @@ import type { Router } from '../links/router';
 import type { Session } from '../links/session';
 import type { Route } from '../links/status';
 import type { Clock, Stop } from '../platform';
+import { SMALL_ITEM_BYTES } from '../protocol/limits';
 import type { Ack, Message } from '../protocol/messages';
 import { backoff, MINUTE } from '../util/time';
 
@@ -26,9 +27,11 @@ export function runErrand(router: Router, clock: Clock, errand: Errand): Stop {
   function advance(): void {
     for (const session of copies.keys()) if (session.state === 'closed') copies.delete(session);
     const carrying = [...copies.keys()].filter(({ state }) => state === 'up').pop();
-    if (carrying) return errand.onRoute?.(carrying.route);
-
     const session = router.pick(sizeBytes, wantedAt, lostOn) ?? router.pick(sizeBytes, wantedAt);
+    // A large message can take a minute on Bluetooth, and holds up all that is behind it.
+    const overtakes = sizeBytes >= SMALL_ITEM_BYTES && session?.route === 'wifi' && !copies.has(session);
+    if (carrying && !overtakes) return errand.onRoute?.(carrying.route);
+
     if (!session || (stopPause && lostOn.has(session.route))) return errand.onRoute?.(null);
     const onAck = (ack: Ack): void => {
       stop();

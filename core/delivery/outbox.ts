@@ -127,10 +127,11 @@ export class Outbox {
 
     // After a crash it must be known to have been tried, or it could be withdrawn although it had arrived.
     if (untried.route === null) {
-      entry.transfer = { ...untried, route: session.route };
+      queue.show(entry, session.route);
       try {
         await queue.save(entry);
       } catch {
+        queue.show(entry, null);
         if (queue.holds(entry)) entry.transfer = untried;
         parcel.stage = 'waiting';
         return this.storageRetry.ringWithin(5 * SECOND);

@@ -60,6 +60,7 @@ export class MacLinks {
   /** A quiet link is not worth waiting for once the Mac is heard of elsewhere. */
   tryNewAddress(): void {
     const wifi = this.router.sessions.get('wifi');
+    if (wifi?.state === 'up') return wifi.probe();
     if (wifi?.state === 'quiet') wifi.close('quiet');
     this.hurry('wifi');
   }
@@ -111,7 +112,11 @@ export class MacLinks {
         this.finder.stop();
         if (address) this.mac.onFoundAt(address);
       },
-      onTrouble: () => this.finder.search(),
+      onTrouble: () => {
+        const isQuiet = this.router.sessions.get('wifi')?.state === 'quiet';
+        if (isQuiet && address !== this.mac.lanAddress()) this.tryNewAddress();
+        else this.finder.search();
+      },
     };
   }
 
@@ -130,7 +135,8 @@ export class MacLinks {
       obstacle: () => {
         if (!this.mac.relay()) return 'cloud_off';
         // Wi-Fi's first try takes at most 1.5 s, and at home it spares the server a visit.
-        if (this.links.wifi.status.state !== 'down' || this.router.isUp('bluetooth')) return 'not_needed';
+        const awaitsWifi = this.links.wifi.status.state === 'connecting' && !this.router.isUp('cloud');
+        if (awaitsWifi || this.router.isUp('wifi') || this.router.isUp('bluetooth')) return 'not_needed';
         return this.platform.network.getState().internet ? null : 'no_network';
       },
       transport: () => this.mac.relay(),

@@ -172,6 +172,7 @@ export class Session {
   private receiveHello(message: Message): void {
     const hello = BODIES.hello.safeParse(message.body).data;
     if (!hello) return this.answer(message, refused('unsupported'));
+    if (!hello.features?.includes('binary')) this.binary = false;
     // On the relay, an earlier hello of ours may have gone to an empty room. One more is enough: two sides that
     // each met every hello with another would never stop.
     if (this.state !== 'up' && this.transport.waitsForPeer && !this.hellos.at(-1)?.prompted) this.sendHello(true);

@@ -28,6 +28,18 @@ describe('the cloud link', () => {
     expect([link(), relay.holds('phone')]).toEqual(['wifi', false]);
   });
 
+  it('stays up, with the phone awake, while a new item gives Wi-Fi another try', async () => {
+    const { phone, wifi, clock, link, ended } = await apart();
+    const isAwake = () => phone.system.presence.state.getState().awake;
+    wifi.goSilent();
+    phone.network.setState({ localId: 'office' });
+    await clock.advance(MINUTE);
+    phone.app.connection.retry();
+    const clip = await phone.sendClip('hello');
+    expect([link(), clip.state, isAwake()]).toEqual(['cloud', 'queued', true]);
+    expect([(await ended(clip)).route, isAwake()]).toEqual(['cloud', false]);
+  });
+
   it('is not used while cloud sync is off', async () => {
     const { phone, relay, clock } = await apart();
     await phone.app.account.setCloudEnabled(false);

@@ -104,6 +104,22 @@ describe('sending files', () => {
     expect([mac.clips, wire.of('file_chunk')]).toEqual([['urgent'], []]);
   });
 
+  it('does not keep a large file off Wi-Fi behind small ones on Bluetooth', async () => {
+    const { phone, mac, bytes, ended } = await World.paired({ bluetooth: true });
+    for (let index = 0; index < 10; index++) await phone.sendFile(`${index}.txt`, bytes(50 * KB));
+    await ended(await phone.sendFile('photo.jpg', bytes(MB)));
+    expect([...mac.disk.downloaded.keys()]).toEqual(['photo.jpg']);
+  });
+
+  it('tells the Mac nothing of a file that was cancelled before it left', async () => {
+    const { phone, wire, clock, bytes } = await World.paired();
+    phone.network.setState({ localId: null });
+    await phone.app.history.cancel((await phone.sendFile('a.bin', bytes(1))).id);
+    phone.network.setState({ localId: 'home' });
+    await clock.advance(MINUTE);
+    expect(wire.sightings.filter(({ type }) => type.startsWith('file'))).toEqual([]);
+  });
+
   it('fails after three resends of one chunk, and Retry goes on from there', async () => {
     const { phone, mac, wifi, wire, bytes, ended } = await World.paired();
     const content = bytes(30 * CHUNK_BYTES);

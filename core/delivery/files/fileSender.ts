@@ -1,7 +1,7 @@
 import mime from 'mime';
 import type { Session } from '../../links/session';
 import type { PickedFile, Stop } from '../../platform';
-import { CHUNK_BYTES, MAX_FILE_BYTES } from '../../protocol/limits';
+import { CHUNK_BYTES, MAX_FILE_BYTES, SMALL_ITEM_BYTES } from '../../protocol/limits';
 import { carries, type Entry, type UploadCargo } from '../entry';
 import { runErrand } from '../errand';
 import type { DeliveryParts } from '../parts';
@@ -14,6 +14,7 @@ import { Upload } from './upload';
 /** A small file spends most of its time waiting for acks, so many have to overlap to fill a fast link. */
 const FILES_AT_ONCE = 48;
 const FILES_AT_ONCE_ON_BLUETOOTH = 4;
+const BEFORE_THIS_START = -Infinity;
 
 /** Takes files into the queue, and keeps a number of them moving. */
 export class FileSender {
@@ -25,7 +26,7 @@ export class FileSender {
 
   constructor(private readonly parts: DeliveryParts) {
     const { queue, router } = parts;
-    for (const entry of queue.all().filter(carries('upload'))) this.waiting.set(entry, -Infinity);
+    for (const entry of queue.all().filter(carries('upload'))) this.waiting.set(entry, BEFORE_THIS_START);
     queue.finished.listen((entry) => carries('upload')(entry) && this.drop(entry));
     router.changed.listen(() => {
       for (const upload of [...this.moving.values()]) upload.followRoute();
@@ -74,13 +75,23 @@ export class FileSender {
   }
 
   private dispatch(): void {
+    // Small and large files may have different routes, so a wait for one kind must not hold up the other.
+    const held = { small: false, large: false };
     for (const [entry, wantedAt] of this.waiting) {
-      const session = this.parts.router.pick(entry.transfer.sizeBytes, wantedAt);
-      const limit = session?.route === 'bluetooth' ? FILES_AT_ONCE_ON_BLUETOOTH : FILES_AT_ONCE;
-      if (!session || this.moving.size >= limit) return;
+      const size = entry.transfer.sizeBytes < SMALL_ITEM_BYTES ? 'small' : 'large';
+      if (this.moving.size >= FILES_AT_ONCE) return;
+      if (held[size]) continue;
+      held[size] = !this.hasRoom(this.parts.router.pick(entry.transfer.sizeBytes, wantedAt));
+      if (held[size]) continue;
       this.waiting.delete(entry);
       this.moving.set(entry, new Upload(this.parts, entry, wantedAt, (link) => this.windowOf(link)));
     }
+  }
+
+  private hasRoom(session: Session | null): boolean {
+    if (session?.route !== 'bluetooth') return session !== null;
+    const onBluetooth = [...this.moving.keys()].filter(({ transfer }) => transfer.route === 'bluetooth');
+    return onBluetooth.length < FILES_AT_ONCE_ON_BLUETOOTH;
   }
 
   private windowOf(session: Session): SendWindow {
@@ -90,12 +101,13 @@ export class FileSender {
   }
 
   private drop(entry: Entry<UploadCargo>): void {
-    const wasQueued = this.waiting.delete(entry) || this.moving.has(entry);
+    const mayHaveLeft = this.moving.has(entry) || this.waiting.get(entry) === BEFORE_THIS_START;
+    this.waiting.delete(entry);
     this.moving.get(entry)?.stop();
     this.moving.delete(entry);
     const { state, canRetry } = entry.transfer;
-    if (wasQueued && state !== 'done' && !canRetry && entry.pairingId === this.parts.queue.pairingId)
-      this.callOff(entry);
+    const isGivenUp = state !== 'done' && !canRetry;
+    if (mayHaveLeft && isGivenUp && entry.pairingId === this.parts.queue.pairingId) this.callOff(entry);
     this.dispatch();
   }
 
