@@ -2,7 +2,7 @@ import type { Ack, AckError } from '../protocol/messages';
 
 /** Why a transfer did not finish, in the words that History shows. */
 export const REASONS = {
-  expired: 'Your Mac was out of reach for 24 hours.',
+  expired: 'This did not get through within 24 hours.',
   unpaired: 'The Mac was unpaired.',
   replaced: 'Replaced by a newer copy.',
   chunkLost: 'Part of the file kept getting lost on the way.',

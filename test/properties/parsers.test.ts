@@ -186,7 +186,7 @@ describe('arriving files', () => {
       fc.integer({ min: 2, max: 8192 }),
       fc.nat(),
       (length, chunks, rest) => {
-        const last = 1 + (rest % length);
+        const last = 1 + (rest % CHUNK_BYTES);
         const layout = { size: (chunks - 1) * length + last, chunks };
         expect([chunkBytesShownBy(layout, 1, length), chunkBytesShownBy(layout, chunks, last)]).toEqual([
           length,

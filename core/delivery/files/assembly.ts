@@ -12,7 +12,8 @@ export const isPossible = ({ size, chunks }: Layout): boolean => chunks <= size 
 /** The length of all chunks but the last, as any one chunk shows it. Null if no such cut has this chunk. */
 export function chunkBytesShownBy({ size, chunks }: Layout, seq: number, length: number): number | null {
   const chunkBytes = seq < chunks || chunks === 1 ? length : (size - length) / (chunks - 1);
-  const fits = Number.isInteger(chunkBytes) && chunkBytes <= CHUNK_BYTES && Math.ceil(size / chunkBytes) === chunks;
+  const lastBytes = size - (chunks - 1) * chunkBytes;
+  const fits = [chunkBytes, lastBytes].every((bytes) => Number.isInteger(bytes) && bytes > 0 && bytes <= CHUNK_BYTES);
   return seq >= 1 && seq <= chunks && fits ? chunkBytes : null;
 }
 
@@ -34,8 +35,9 @@ export class Assembly {
   static async resume(crypto: Crypto, draft: Draft, layout: Layout, chunkBytes: number | null): Promise<Assembly> {
     const hash = crypto.sha256();
     if (chunkBytes === null) return new Assembly(draft, hash, 1, 0);
-    const whole = draft.size >= layout.size ? layout.chunks : Math.floor(draft.size / chunkBytes);
-    const keptBytes = Math.min(whole * chunkBytes, layout.size);
+    const isWhole = draft.size >= layout.size;
+    const whole = isWhole ? layout.chunks : Math.min(Math.floor(draft.size / chunkBytes), layout.chunks - 1);
+    const keptBytes = isWhole ? layout.size : whole * chunkBytes;
     for (let offset = 0; offset < keptBytes; offset += CHUNK_BYTES) {
       hash.update(await draft.read(offset, Math.min(CHUNK_BYTES, keptBytes - offset)));
     }

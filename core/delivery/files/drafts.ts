@@ -62,7 +62,8 @@ export class Drafts {
     const { queue, platform } = this.parts;
     const { fileName = '' } = arrival.transfer;
     await this.close(arrival);
-    await this.names.take(fileName.toLowerCase(), async () => {
+    // Names that differ only in case or number can end up wanting the same one.
+    await this.names.take(fileName.toLowerCase().replace(/ \(\d+\)/g, ''), async () => {
       let clashes = 0;
       while (await platform.downloads.find(numberedName(fileName, clashes))) clashes++;
       arrival.cargo.publishingAs = numberedName(fileName, clashes);

@@ -6,6 +6,7 @@ it.each([
   ['../../a.pdf', 'a.pdf'],
   ['/etc/passwd', 'etc_passwd'],
   ['C:\\notes\\a.txt', 'C__notes_a.txt'],
+  ['Con.Air.1997.mkv', 'Con.Air.1997.mkv'],
   ['10:30.png', '10_30.png'],
   ['a\0b\n.txt', 'ab.txt'],
   ['Cafe\u0301.txt', 'Caf\u00e9.txt'],

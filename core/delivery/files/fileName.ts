@@ -15,11 +15,14 @@ function split(name: string): [stem: string, extension: string] {
 
 const trimEnds = (text: string): string => text.replace(/^[\s.]+|[\s.]+$/g, '');
 
+/** The passing prefix spares "Con.Air" and the like, which only Windows reserves. */
+const cleanPart = (part: string): string => sanitize(`_${trimEnds(part)}`, { replacement: '_' }).slice(1);
+
 /** A visible name inside one folder, whatever the peer called the file. */
 export function safeFileName(given: string): string {
   const bounded = given.length > MAX_LENGTH_READ ? given.slice(0, MAX_LENGTH_READ) + given.slice(-32) : given;
   const [stem, extension] = split(bounded.replace(UNSEEN, '').replace(/[\s.]+$/, ''));
-  const parts = stem.split(/[/\\]/).map((part) => sanitize(trimEnds(part), { replacement: '_' }));
+  const parts = stem.split(/[/\\]/).map(cleanPart);
   const joined = parts.filter(Boolean).join('_').normalize('NFC');
   return (trimEnds(truncate(joined, MAX_STEM_BYTES)) || 'file') + extension;
 }

@@ -109,6 +109,7 @@ export class Upload {
     const { queue, platform } = this.parts;
     if (ack.error === 'cancelled') return queue.finish(this.entry, { state: 'cancelled', error: reasonIn(ack) });
     if (ack.error !== 'unknown_transfer') return this.fail(reasonIn(ack));
+    queue.show(this.entry, null);
     const pauseMs = backoff(this.timesForgotten++, 50, MINUTE);
     this.enter({ name: 'pausing', stop: platform.clock.after(pauseMs, () => this.announce()) });
   }
