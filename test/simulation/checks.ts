@@ -47,9 +47,9 @@ export function watchBanners(story: Story): void {
 export function checkBanners(story: Story): void {
   const { phone, mac } = story.world;
   const { active } = phone.system.shade.state.getState();
-  for (const { key, text } of story.mayHaveExpired ? [] : mac.app.state.getState().notifications) {
+  for (const { key, text } of mac.app.state.getState().notifications) {
     story.insist(
-      active.some((shown) => shown.key === key && shown.text === text),
+      active.some((shown) => shown.key === key && (shown.text === text || story.mayHaveExpired)),
       `notification ${text} is stale on the Mac`,
     );
   }

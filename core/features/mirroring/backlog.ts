@@ -15,6 +15,10 @@ export class Backlog {
     if (!this.working) void this.work();
   }
 
+  has(key: string): boolean {
+    return this.changes.has(key);
+  }
+
   private async work(): Promise<void> {
     const { clock, log } = this.platform;
     this.working = true;

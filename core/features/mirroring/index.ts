@@ -1,5 +1,6 @@
 import type { MirroringApi } from '../../api';
 import type { PostedNotification, ShadeEvent, Stop } from '../../platform';
+import { DAY } from '../../util/time';
 import type { FeatureContext } from '../context';
 import { Backlog } from './backlog';
 import { openChoices } from './choices';
@@ -47,9 +48,10 @@ export async function startMirroring(context: FeatureContext): Promise<Mirroring
     if (!active) return;
     const present = new Set(active.map(({ key }) => key));
     for (const { key } of mirror.all()) if (!present.has(key) && !heard.has(key)) remove(key);
+    const newsSince = Math.max(choices.widenedAt(), platform.clock.now() - DAY);
     for (const notification of active) {
       const { key, postedAt } = notification;
-      if (!heard.has(key) && (mirror.has(key) || postedAt > choices.widenedAt())) show(notification);
+      if (!heard.has(key) && (mirror.has(key) || postedAt > newsSince)) show(notification);
     }
   }
 
@@ -79,6 +81,7 @@ export async function startMirroring(context: FeatureContext): Promise<Mirroring
   applyChoices();
   for (const source of [settings.state, shade.access, pairing]) source.subscribe(followSwitch);
   choices.enabledApps.subscribe(applyChoices);
+  mirror.removalExpired.listen((key) => backlog.has(key) || backlog.put(key, () => mirror.removeAgain(key)));
   acceptReplies(context, (key) => labelOf(mirror.has(key) ? mirror.sourceOf(key) : null));
   if (isOn()) await catchUp();
 

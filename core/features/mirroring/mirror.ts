@@ -1,6 +1,8 @@
 import { carries, type Entry, type MessageCargo } from '../../delivery/entry';
+import { REASONS } from '../../delivery/reasons';
 import type { PostedNotification } from '../../platform';
 import { fingerprint } from '../../protocol/keys';
+import { Signal } from '../../util/signal';
 import type { FeatureContext } from '../context';
 import { contentOf } from './content';
 
@@ -28,6 +30,7 @@ const keyIn = ({ cargo }: Entry<MessageCargo>): string | null =>
 
 /** Knows what the Mac holds, and queues the messages that change it. Takes one `show` or `remove` at a time. */
 export class Mirror {
+  readonly removalExpired = new Signal<[key: string]>();
   private readonly reflections = new Map<string, Reflection>();
   /** The key whose message will be queued once its record is stored, unless it is called back first. */
   private preparing: string | null = null;
@@ -99,6 +102,11 @@ export class Mirror {
     await this.context.outbox.send({ type: 'notif_remove', body: { key }, lane: laneOf(key), rowName: null, shownAs });
   }
 
+  /** Unless a newer message has taken the removal's place. */
+  async removeAgain(key: string): Promise<void> {
+    if (!this.lastQueued(key)) await this.remove(key);
+  }
+
   /** Calls back, at once and with no trace in History, what has never been on a link. */
   withdraw(key: string): void {
     const { outbox, queue } = this.context;
@@ -133,6 +141,9 @@ export class Mirror {
     const reflection = key === null ? undefined : this.reflections.get(key);
     if (!reflection || transfer.state === 'cancelled') return;
 
+    // However long the Mac is away, it still shows the notification when it is back.
+    if (cargo.type === 'notif_remove' && transfer.error === REASONS.expired)
+      return this.removalExpired.emit(reflection.key);
     if (cargo.type === 'notif_remove') reflection.shown = null;
     else if (transfer.route !== null) reflection.shown = transfer.state === 'done' ? this.digest(cargo.body) : UNKNOWN;
     const isOver = reflection.shown === null && !this.lastQueued(reflection.key) && this.preparing !== key;
