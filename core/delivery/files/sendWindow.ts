@@ -8,7 +8,9 @@ const MAX_BYTES = 4 * MB;
 // A chunk goes early by a timer's tick, a share of the delay, and a multiple of any jitter beyond that tick.
 const TICK_MS = 1;
 const DELAY_SHARE = 0.03;
-const JITTERS = 1.5;
+const JITTERS = 2;
+/** On a link that a chunk leaves sooner than this, enough waits to outlast a garbage collection. */
+const PAUSE_MS = 6;
 
 const SEARCHING_GAIN = 2;
 const PROBING_GAIN = 1.5;
@@ -100,7 +102,7 @@ export class SendWindow {
     const round = steadyRounds % CYCLE_ROUNDS;
     const pace = bytesPerMs * (steadyRounds === 0 ? SEARCHING_GAIN : round === PROBING_ROUND ? PROBING_GAIN : 1);
     const slackMs = JITTERS * Math.max(0, jitterMs - TICK_MS);
-    const leadMs = TICK_MS + DELAY_SHARE * delayMs + slackMs;
+    const leadMs = Math.max(TICK_MS, PAUSE_MS - CHUNK_BYTES / bytesPerMs) + DELAY_SHARE * delayMs + slackMs;
     const drainMs = DRAINED_SHARE * Math.max(0, delayMs - this.roundTripMs());
     const horizonMs = delayMs + (round === DRAINING_ROUND ? slackMs / 2 - drainMs : leadMs);
     if (pace === 0 || total > Math.min(MAX_BYTES, pace * horizonMs + 2 * CHUNK_BYTES)) return Infinity;
