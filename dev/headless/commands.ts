@@ -40,18 +40,19 @@ export interface PhoneState {
   macName: string | null;
   link: Route | 'offline';
   clipboard: string;
-  settings: Settings;
+  settings: Pick<Settings, 'preferWifi' | 'autoCopy' | 'autoCopyConsentAt' | 'cloudEnabled' | 'mirroringEnabled'>;
   transfers: readonly Transfer[];
   replies: readonly { key: string; reply: string }[];
 }
 
 async function look(app: Hitherly, device: HeadlessDevice): Promise<PhoneState> {
   const pairing = app.pairing.state.getState();
+  const { preferWifi, autoCopy, autoCopyConsentAt, cloudEnabled, mirroringEnabled } = app.settings.state.getState();
   return {
     macName: pairing.step === 'paired' ? pairing.macName : null,
     link: app.connection.state.getState().current,
     clipboard: device.clipboard.text(),
-    settings: app.settings.state.getState(),
+    settings: { preferWifi, autoCopy, autoCopyConsentAt, cloudEnabled, mirroringEnabled },
     transfers: (await app.history.page(null, Infinity)).transfers,
     replies: device.shade.state.getState().replies,
   };
