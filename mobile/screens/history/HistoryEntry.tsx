@@ -18,18 +18,26 @@ interface Props {
 /** An unfinished item cannot be swiped away: that would look like a deletion while it is still going to be sent. */
 export const HistoryEntry = memo(function HistoryEntry({ transfer, onDelete }: Props): ReactElement {
   const [swiped, setSwiped] = useState<Transfer>();
+  const [mounts, setMounts] = useState(0);
   const when = clockTime(transfer.createdAt);
-  if (isUnfinished(transfer)) return <TransferRow transfer={transfer} when={when} />;
+
+  // The list recycles rows. Only one that has been swiped must start afresh, and mounting one is slow.
+  function startAfresh(): void {
+    setSwiped(undefined);
+    setMounts(mounts + 1);
+  }
 
   function remove(): void {
-    setSwiped(undefined);
+    startAfresh();
     onDelete(transfer);
   }
 
+  if (swiped && swiped.id !== transfer.id) startAfresh();
+  if (isUnfinished(transfer)) return <TransferRow transfer={transfer} when={when} />;
+
   return (
-    // The key stops the list from recycling a swiped row onto another entry.
     <Swipeable
-      key={transfer.id}
+      key={mounts}
       rightThreshold={DELETING_DRAG}
       overshootRight={false}
       renderRightActions={() => <Bin />}
