@@ -5,7 +5,7 @@ import { headerOf } from '../support/wiretap';
 import { World } from '../support/world';
 
 const [CHAT_APP, BANK_APP] = APPS;
-const CHAT = { key: 'k1', pkg: 'com.chat', title: 'Ana', text: 'lunch at noon?', canReply: true };
+const CHAT = { key: 'k1', pkg: 'com.chat', title: 'Reception', text: 'lunch at noon?', canReply: true };
 
 async function withMirroring(seed = 1) {
   const world = await World.paired({ seed });
@@ -83,7 +83,7 @@ describe('mirroring', () => {
     shade.dismiss('k1');
     await settle();
     expect(await phone.transfers()).toMatchObject([{ kind: 'notification', appLabel: 'Chat', state: 'done' }]);
-    expect(JSON.stringify([await phone.transfers(), phone.logs])).not.toMatch(/Ana|lunch/);
+    expect(JSON.stringify([await phone.transfers(), phone.logs])).not.toMatch(/Reception|lunch/);
   });
 
   it('keeps the link up for one with no title, no text or a huge text', async () => {

@@ -1,20 +1,23 @@
 import { expect, it } from 'vitest';
 import { contentOf } from './content';
 
-const PLAIN = { key: 'k', pkg: 'com.chat', title: 'Ana', text: '3 new messages', chat: null, canReply: true };
+const PLAIN = { key: 'k', pkg: 'com.chat', title: 'Reception', text: '3 new messages', chat: null, canReply: true };
 const shown = (fields) => contentOf({ ...PLAIN, ...fields });
 
 it('shows the latest message of a chat, not its count', () => {
-  expect(shown({ chat: { sender: 'Ana', text: 'hi' } })).toMatchObject({ title: 'Ana', text: 'hi' });
+  expect(shown({ chat: { sender: 'Reception', text: 'hi' } })).toMatchObject({ title: 'Reception', text: 'hi' });
 });
 
 it('names the sender in a group chat', () => {
-  const chat = { conversation: 'Choir', sender: 'Ana', text: 'hi' };
-  expect(shown({ chat })).toMatchObject({ title: 'Choir', text: 'Ana: hi' });
+  const chat = { conversation: 'Choir', sender: 'Reception', text: 'hi' };
+  expect(shown({ chat })).toMatchObject({ title: 'Choir', text: 'Reception: hi' });
 });
 
 it('falls back on the plain text when the latest message is a picture', () => {
-  expect(shown({ chat: { sender: 'Ana', text: null } })).toMatchObject({ title: 'Ana', text: '3 new messages' });
+  expect(shown({ chat: { sender: 'Reception', text: null } })).toMatchObject({
+    title: 'Reception',
+    text: '3 new messages',
+  });
 });
 
 it.each(['ongoing', 'groupSummary', 'localOnly'])('skips one that is %s', (flag) => {
