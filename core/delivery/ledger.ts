@@ -64,7 +64,10 @@ export class Ledger {
   }
 
   private unlessAnswered(id: string, apply: () => Promise<Ack>): Promise<Ack> {
+    const { pairingId } = this;
     return this.turns.take(id, async () => {
+      // Its pairing may have ended while it waited, and the record of its id with that.
+      if (pairingId !== this.pairingId) return refused('cancelled');
       const ack = (await this.answerTo(id)) ?? (await apply());
       await this.records.tried();
       return ack;

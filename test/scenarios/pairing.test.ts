@@ -104,6 +104,15 @@ describe('unpairing', () => {
     }
   });
 
+  it('does not apply a clip again when its repeats arrive together with the end of the pairing', async () => {
+    const { phone, wifi, clock, sealer } = await World.paired();
+    const clip = { id: 'm-1', type: 'clip', seq: 0, body: { text: 'once' } };
+    const burst = [...Array(10).fill(clip), { id: 'm-2', type: 'unpair', seq: 0, body: {} }];
+    for (const message of burst) wifi.inject(sealer().seal(message), 'phone');
+    await clock.advance(SECOND);
+    expect([stepOf(phone), phone.clips]).toEqual(['unpaired', ['once']]);
+  });
+
   it('follows the Mac when that unpairs, and says who ended it', async () => {
     const { phone, mac, clock } = await World.paired();
     await clock.finish(mac.app.unpair());

@@ -82,6 +82,7 @@ export async function simulate(seed: number, traceFrames = false): Promise<Story
   await calmDown(story);
   // What counts is what was stored.
   await Promise.all(SIDES.map((side) => world[side].restart()));
+  await world.clock.advance(MINUTE);
   for (const side of SIDES) await checkItemsFrom(story, side);
   return story;
 }
