@@ -1,4 +1,5 @@
-import { isUnfinished, type Frame } from '@hitherly/core';
+import { isUnfinished, type Frame, type Transfer } from '@hitherly/core';
+import { REASONS } from '@hitherly/core/delivery/reasons';
 import type { Side } from '../support/medium';
 import { MARK, numberIn, otherSide, SIDES, type Item, type Story } from './story';
 
@@ -66,8 +67,12 @@ function clipsTakenBy(story: Story, side: Side): string[] {
   return taken;
 }
 
-function checkOrder(story: Story, clips: string[]): void {
-  const inTurn = clips.filter((text) => !story.items.get(text)?.retried);
+/** A retried clip takes a new turn. One that reached its 24-hour end while on a link has lost its turn. */
+function checkOrder(story: Story, clips: string[], transferOf: (item: Item) => Transfer | undefined): void {
+  const inTurn = clips.filter((text) => {
+    const item = story.items.get(text)!;
+    return !item.retried && transferOf(item)?.error !== REASONS.expired;
+  });
   inTurn.forEach((text, index) => {
     story.insist(index === 0 || numberIn(text) >= numberIn(inTurn[index - 1]!), `clip ${text} arrived out of order`);
   });
@@ -83,7 +88,7 @@ export async function checkItemsFrom(story: Story, from: Side): Promise<void> {
   const transferOf = (item: Item) =>
     transfers.find(({ id, textPreview }) => id === item.id || textPreview === item.label);
 
-  checkOrder(story, clips);
+  checkOrder(story, clips, transferOf);
   for (const item of story.items.values()) {
     if (item.from !== from) continue;
     const name = `${item.kind} ${item.label}`;
