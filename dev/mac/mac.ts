@@ -57,10 +57,12 @@ export async function startMac(platform: MacPlatform): Promise<RunningMac> {
   function describe(): void {
     const { paired, candidate } = pairing.phones.getState();
     const signIn = account.state.getState();
+    const up = ROUTES.filter((route) => router.isUp(route));
     state.setState({
       phoneName: paired?.name ?? null,
       checkCode: (candidate ?? paired)?.checkCode ?? null,
-      linksUp: ROUTES.filter((route) => router.isUp(route)),
+      // The phone leaves the relay without a word when a local link is up.
+      linksUp: up.filter((route) => route !== 'cloud' || up.length === 1),
       email: signIn.step === 'signedIn' ? signIn.email : null,
     });
   }
