@@ -124,10 +124,8 @@ export class Queue {
   }
 
   /** For a transfer that was over before it needed the queue. */
-  note(fields: NewTransfer, ending: Ending, rowName?: string): Transfer {
-    const entry = this.draw(fields, null, rowName);
-    void this.record(entry, ending);
-    return entry.transfer;
+  note(fields: NewTransfer, ending: Ending): void {
+    void this.record(this.draw(fields, null), ending);
   }
 
   /** Fails an entry that was drawn and cannot be added. */

@@ -1,6 +1,6 @@
 import type { Platform } from '../platform';
 import { Refusal } from '../refusal';
-import { backoff, MINUTE, SECOND } from '../util/time';
+import { backoff, MINUTE, pause, SECOND } from '../util/time';
 import { Turns } from '../util/turns';
 
 const FORMAT_KEY = 'format';
@@ -78,8 +78,18 @@ export class Records {
         await attempt;
         if (this.owed.get(key) === ticket) this.owed.delete(key);
       } catch {
-        await new Promise<void>((resume) => this.platform.clock.after(backoff(failures, SECOND, 5 * MINUTE), resume));
+        await pause(this.platform.clock, backoff(failures, SECOND, 5 * MINUTE));
       }
+    }
+  }
+
+  /** For a choice that already holds: a failure is refused as by `write`, and then the latest value is kept. */
+  async writeOrKeep(key: string, latest: () => unknown): Promise<void> {
+    try {
+      await this.write(key, latest());
+    } catch (error) {
+      void this.keep(key, latest());
+      throw error;
     }
   }
 

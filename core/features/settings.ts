@@ -31,12 +31,7 @@ export async function openSettings(records: Records): Promise<SettingsStore> {
     state,
     async change(changes) {
       state.setState(changes);
-      try {
-        await records.write(KEY, state.getState());
-      } catch (error) {
-        void records.keep(KEY, state.getState());
-        throw error;
-      }
+      await records.writeOrKeep(KEY, state.getState);
     },
   };
 }

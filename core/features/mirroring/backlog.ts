@@ -1,5 +1,5 @@
 import type { Platform } from '../../platform';
-import { backoff, MINUTE, SECOND } from '../../util/time';
+import { backoff, MINUTE, pause, SECOND } from '../../util/time';
 
 type Change = () => Promise<void>;
 
@@ -35,7 +35,7 @@ export class Backlog {
         if (!this.changes.has(key)) this.changes.set(key, change);
         pauseMs = backoff(failures++, SECOND, MINUTE);
       }
-      if (this.changes.size > 0) await new Promise<void>((resume) => clock.after(pauseMs, resume));
+      if (this.changes.size > 0) await pause(clock, pauseMs);
     }
     this.working = false;
   }

@@ -37,10 +37,7 @@ export async function openChoices({ platform, records }: FeatureContext): Promis
       const { [packageName]: previous, ...others } = enabledApps.getState();
       if (enabled) widenedAt = platform.clock.now();
       enabledApps.setState(enabled ? { ...others, [packageName]: label } : others, true);
-      await records.write(KEY, snapshot()).catch((error: unknown) => {
-        void records.keep(KEY, snapshot());
-        throw error;
-      });
+      await records.writeOrKeep(KEY, snapshot);
     },
   };
 }

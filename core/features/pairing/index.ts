@@ -6,7 +6,7 @@ import { checkCodeOf } from '../../protocol/keys';
 import { OK, type Ack } from '../../protocol/messages';
 import { parsePairingCode, type PairingCode } from '../../protocol/pairingCode';
 import { Refusal } from '../../refusal';
-import { backoff, MINUTE, SECOND } from '../../util/time';
+import { backoff, MINUTE, pause, SECOND } from '../../util/time';
 import { sayFarewell } from './farewell';
 import type { PairingLine } from './pairingLine';
 import { PairingStore, type Pairing } from './pairingStore';
@@ -85,7 +85,7 @@ export async function startPairing(platform: Platform, delivery: Delivery): Prom
       ack = await line.ask({ id: pairing.id, type: 'pair', seq: 1, body: {} }, 15 * SECOND);
       if (ack || line.abandoned) break;
       const longestMs = platform.screenOn.getState() ? 5 * SECOND : MINUTE;
-      await new Promise<void>((resume) => clock.after(backoff(failures, 250, longestMs), resume));
+      await pause(clock, backoff(failures, 250, longestMs));
     }
     if (line.abandoned) return;
     if (!ack?.ok) {
